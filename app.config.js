@@ -1,0 +1,37 @@
+const { version } = require('./package.json');
+
+const IDENTIFIER = 'app.flushplanner.notebook';
+const ICON_GROUND = '#1E4479';
+
+// Expo and its modules ask for these by default. The app needs none of them.
+const UNUSED_PERMISSIONS = [
+  'INTERNET',
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+// A debug build loads its code from the developer's machine.
+const allowed = process.env.APP_VARIANT === 'development' ? ['INTERNET'] : [];
+
+module.exports = {
+  name: 'Flush Planner',
+  slug: 'water-heater-flush-planner',
+  scheme: 'flushplanner',
+  version,
+  icon: './assets/icon.png',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true },
+  android: {
+    package: IDENTIFIER,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: ICON_GROUND },
+    blockedPermissions: UNUSED_PERMISSIONS.filter((name) => !allowed.includes(name)).map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [['expo-router', { sitemap: false }]],
+};

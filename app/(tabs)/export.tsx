@@ -1,0 +1,2 @@
+export { ExportScreen as default } from '@/components/export/export-screen';
+export { ErrorScreen as ErrorBoundary } from '@/components/shell/dead-ends';

@@ -1,0 +1,86 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { FIELD_NAMES, textError, type TextField } from '@/db/heater';
+import { gapId } from '@/db/rules/gap-findings';
+import { changeHeater, typeText } from '@/db/store/editor-actions';
+import { fieldFocused, fieldLeft, focusRequested, typingPaused } from '@/db/store/editor-slice';
+import { applyFix } from '@/db/store/finding-actions';
+import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
+import { selectHasUnsavedTyping, selectHeater } from '@/db/store/selectors';
+import { isBlank } from '@/db/text';
+import { Button } from '../ui/button';
+import { Field } from '../ui/field';
+import { FieldSlot } from './field-slot';
+import { selectRemark } from './remarks';
+
+const PAUSE_MS = 900;
+
+const ASIDES: Partial<Record<TextField, string>> = {
+  label: 'Required',
+  clarityNote: 'Needed to file',
+  valveHoseAction: 'Needed to file',
+};
+
+interface Props {
+  id: string;
+  field: TextField;
+  /** Where Return goes. A field without it takes several lines. */
+  next?: TextField;
+}
+
+export function NoteField({ id, field, next }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const input = useRef<TextInput>(null);
+  const text = useAppSelector(
+    (state) => state.editor?.typed[field] ?? selectHeater(state, id)?.[field] ?? '',
+  );
+  const status = useAppSelector((state) => selectHeater(state, id)?.status ?? 'draft');
+  const remark = useAppSelector((state) => selectRemark(state, id, field), shallowEqual);
+  // A blank new heater is not yet a mistake.
+  const untouched = useAppSelector(
+    (state) =>
+      field === 'label' &&
+      state.editor?.typed.label === undefined &&
+      !selectHasUnsavedTyping(state),
+  );
+  const error = untouched ? null : textError(field, text, status);
+
+  const typing = useAppSelector(({ editor }) => editor?.beforeTyping?.field === field);
+  useEffect(() => {
+    if (!typing) return;
+    const timer = setTimeout(() => dispatch(typingPaused()), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, text, typing]);
+
+  return (
+    <FieldSlot field={field} takeFocus={() => input.current?.focus()}>
+      <Field
+        ref={input}
+        label={FIELD_NAMES[field]}
+        aside={ASIDES[field]}
+        value={text}
+        error={error?.message}
+        note={remark}
+        multiline={!next}
+        onChangeText={(typed) => dispatch(typeText(field, typed))}
+        onFocus={() => dispatch(fieldFocused(field))}
+        onBlur={() => dispatch(fieldLeft(field))}
+        {...(next && {
+          enterKeyHint: 'next',
+          blurOnSubmit: false,
+          onSubmitEditing: () => dispatch(focusRequested(next)),
+        })}
+        action={
+          field === 'checkDateNote' &&
+          isBlank(text) && (
+            <Button label="Today" onPress={() => dispatch(applyFix(id, gapId(field)))} />
+          )
+        }
+      />
+      {error?.cause === 'needed-while-filed' && (
+        <Button label="Reopen" onPress={() => dispatch(changeHeater(id, { status: 'draft' }))} />
+      )}
+    </FieldSlot>
+  );
+}

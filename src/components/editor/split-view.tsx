@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { EditorOrigin } from '@/db/store/editor-slice';
+import { useAppSelector } from '@/db/store/hooks';
+import { themedStyles } from '../ui/theme';
+import { useLayout } from '../ui/use-layout';
+import { Editor } from './editor';
+
+interface Props {
+  origin: EditorOrigin;
+  /** Fills the editor's place while none is open. */
+  placeholder: ReactNode;
+  children: ReactNode;
+}
+
+/** A list with the editor beside it, or the list alone on a narrow width. */
+export function SplitView({ origin, placeholder, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { split } = useLayout();
+  const openId = useAppSelector(({ editor }) => (editor?.origin === origin ? editor.id : null));
+  return (
+    <View style={styles.split}>
+      <View style={split ? styles.list : styles.fill}>{children}</View>
+      {split && <View style={styles.fill}>{openId ? <Editor id={openId} /> : placeholder}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  split: { flex: 1, flexDirection: 'row' },
+  list: { width: 360, borderRightWidth: 1, borderColor: colors.rule },
+  fill: { flex: 1 },
+}));

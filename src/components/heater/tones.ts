@@ -1,0 +1,15 @@
+import type { Tier } from '@/db/rules/finding';
+import type { Band } from '@/db/rules/score';
+import type { Tone } from '../ui/theme';
+
+export const BAND_TONES: Record<Band, Tone> = {
+  flush_soon: 'alert',
+  watch_sediment: 'caution',
+  routine: 'good',
+};
+
+export const TIER_TONES: Record<Tier, Tone> = {
+  blocking: 'alert',
+  scoring: 'caution',
+  hint: 'action',
+};

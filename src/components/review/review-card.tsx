@@ -1,0 +1,99 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Field, Heater } from '@/db/heater';
+import { filingRefusal, nameGaps, type GapField } from '@/db/rules/gaps';
+import { explainReadiness, FULL_READINESS } from '@/db/rules/readiness';
+import { assessed, gapFindingsOf, hintFindingsOf } from '@/db/store/derived';
+import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
+import { selectHeater } from '@/db/store/selectors';
+import { fileHeaters } from '@/db/store/undoable-actions';
+import { FindingRow } from '../heater/finding-row';
+import { HeaterSummary } from '../heater/heater-summary';
+import { useFindings } from '../heater/use-findings';
+import { Button } from '../ui/button';
+import { NeverShrinks } from '../ui/never-shrinks';
+import { Text } from '../ui/text';
+import { themedStyles } from '../ui/theme';
+import { Touchable } from '../ui/touchable';
+
+function filingNote(heater: Heater): string | null {
+  if (heater.status === 'filed') return null;
+  const { gaps } = assessed(heater).assessment;
+  return filingRefusal(heater) ?? (gaps.length > 0 ? `Files without its ${nameGaps(gaps)}.` : null);
+}
+
+interface Props {
+  listed: Heater;
+  only: GapField | null;
+  onGoTo: (id: string, field?: Field) => void;
+}
+
+export const ReviewCard = memo(function ReviewCard({ listed, only, onGoTo }: Props): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { id } = listed;
+  const heater = useAppSelector((state) => selectHeater(state, id)) ?? listed;
+  const selected = useAppSelector(({ editor }) => editor?.id === id && editor.origin === 'review');
+  const { score, readiness, gaps } = assessed(heater).assessment;
+
+  // A finding that was listed keeps its place once mended; a new one goes at the end.
+  const standing = useFindings(heater).filter(({ field }) => !only || field === only);
+  const findings = new Map(
+    [...gapFindingsOf(listed), ...hintFindingsOf(listed), ...standing]
+      .filter(({ field }) => !only || field === only)
+      .map((finding) => [finding.id, finding]),
+  );
+  const filed = heater.status === 'filed';
+  const note = filingNote(heater);
+
+  return (
+    <NeverShrinks
+      since={listed}
+      changed={heater !== listed}
+      style={[styles.card, selected && styles.selected]}
+      testID="review-card"
+    >
+      <Touchable onPress={() => onGoTo(id, standing[0]?.field)}>
+        <HeaterSummary heater={heater} />
+      </Touchable>
+      {[...findings.values()].map((finding, index) => (
+        <FindingRow
+          // By position, so that a recycled card reuses its rows.
+          key={index}
+          heaterId={id}
+          score={score}
+          finding={finding}
+          done={!standing.includes(finding)}
+          onGoTo={(field) => onGoTo(id, field)}
+        />
+      ))}
+      {!only && readiness < FULL_READINESS && (
+        <Text variant="small" tone="muted">
+          {`Checklist ${readiness}/${FULL_READINESS}. ${explainReadiness(heater.checklist)}`}
+        </Text>
+      )}
+      {listed.status !== 'filed' && (
+        <View style={styles.filing}>
+          <Button
+            label={filed ? 'Filed' : 'Mark filed'}
+            icon={filed ? 'check' : undefined}
+            disabled={filed || gaps.some(({ blocking }) => blocking)}
+            onPress={() => dispatch(fileHeaters([id]))}
+          />
+          {note && (
+            <Text variant="small" tone="muted" style={styles.note}>
+              {note}
+            </Text>
+          )}
+        </View>
+      )}
+    </NeverShrinks>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  card: { gap: 12, padding: 16, borderBottomWidth: 1, borderColor: colors.outline },
+  selected: { backgroundColor: colors.selected },
+  filing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 12 },
+  note: { flexGrow: 1, flexBasis: 160, flexShrink: 1 },
+}));

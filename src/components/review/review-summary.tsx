@@ -1,0 +1,83 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { CHECKLIST_ITEMS, type Heater } from '@/db/heater';
+import { GAP_FIELDS, type GapField } from '@/db/rules/gaps';
+import { ITEM_SHORT_NAMES } from '@/db/rules/readiness';
+import { tallyReview } from '@/db/rules/review';
+import { assessed } from '@/db/store/derived';
+import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
+import { sameFindings } from '@/db/store/list-equality';
+import { selectHeaters } from '@/db/store/selectors';
+import { viewChanged } from '@/db/store/view-slice';
+import { withCommas } from '@/db/text';
+import { Choice } from '../ui/choice';
+import { Text } from '../ui/text';
+import { themedStyles } from '../ui/theme';
+
+const FILTER_NAMES: Record<GapField, string> = {
+  label: 'Label',
+  clarityNote: 'Clarity note',
+  valveHoseAction: 'Valve or hose',
+  checkDateNote: 'Date',
+  locationNote: 'Location',
+  clarityLevel: 'Level',
+  followUpNote: 'Follow-up',
+};
+
+/** The counts are live, but which ones are shown follows `listed`, so the list below stays put. */
+export function ReviewSummary({ listed }: { listed: Heater[] }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const filter = useAppSelector(({ view }) => view.reviewFilter);
+  const heaters = useAppSelector(selectHeaters, sameFindings);
+  const shown = useMemo(() => tallyReview(listed.map(assessed)), [listed]);
+  const live = useMemo(() => tallyReview(heaters.map(assessed)), [heaters]);
+
+  const fields = GAP_FIELDS.filter((field) => shown.gapsByField[field] || field === filter);
+  const unticked = CHECKLIST_ITEMS.filter((item) => shown.unticked[item]).map(
+    (item) => `${ITEM_SHORT_NAMES[item]} not recorded on ${withCommas(live.unticked[item] ?? 0)}`,
+  );
+  const allComplete = live.complete === live.total;
+
+  return (
+    <View style={styles.summary}>
+      <Text variant="heading" tone={allComplete ? 'good' : 'ink'} aria-live="polite">
+        {allComplete
+          ? 'All records complete'
+          : `${withCommas(live.complete)} of ${withCommas(live.total)} complete`}
+      </Text>
+      <View style={styles.track}>
+        <View style={[styles.progress, { flex: live.complete / (live.total || 1) }]} />
+      </View>
+      {fields.length > 0 && (
+        <Choice<GapField | 'all'>
+          label="Filter by field"
+          hideLabel
+          chips
+          options={{
+            all: 'All',
+            ...Object.fromEntries(
+              fields.map((field) => [
+                field,
+                `${FILTER_NAMES[field]} ${withCommas(live.gapsByField[field] ?? 0)}`,
+              ]),
+            ),
+          }}
+          value={filter}
+          onChange={(reviewFilter) => dispatch(viewChanged({ reviewFilter }))}
+        />
+      )}
+      {unticked.length > 0 && (
+        <Text variant="small" tone="muted">
+          {unticked.join(' · ')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  summary: { gap: 10, padding: 16 },
+  track: { flexDirection: 'row', height: 10, borderRadius: 2, backgroundColor: colors.rule },
+  progress: { borderRadius: 2, backgroundColor: colors.good },
+}));

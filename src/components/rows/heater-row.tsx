@@ -1,0 +1,66 @@
+import { memo, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { displayLabel } from '@/db/heater';
+import { useAppSelector } from '@/db/store/hooks';
+import { selectHeater } from '@/db/store/selectors';
+import { HeaterSummary } from '../heater/heater-summary';
+import { useConfirmDelete } from '../heater/use-confirm-delete';
+import { IconButton } from '../ui/button';
+import { useAsk } from '../ui/dialog';
+import { SwipeToDelete } from '../ui/swipe-to-delete';
+import { themedStyles } from '../ui/theme';
+import { Touchable } from '../ui/touchable';
+
+interface Props {
+  id: string;
+  onOpen: (id: string) => void;
+}
+
+export const HeaterRow = memo(function HeaterRow({ id, onOpen }: Props): ReactElement | null {
+  const styles = useStyles();
+  const ask = useAsk();
+  const confirmDelete = useConfirmDelete();
+  const heater = useAppSelector((state) => selectHeater(state, id));
+  const selected = useAppSelector(({ editor }) => editor?.id === id && editor.origin === 'rows');
+  // In a browser, the end of a mouse swipe also counts as a press.
+  const swiping = useRef(false);
+  if (!heater) return null;
+
+  const openMenu = (): void =>
+    ask({
+      title: displayLabel(heater),
+      actions: [
+        { label: 'Edit', onPress: () => onOpen(id) },
+        { label: 'Delete', icon: 'delete', onPress: () => confirmDelete(heater) },
+      ],
+    });
+
+  return (
+    <SwipeToDelete
+      onSwiping={(active) => (swiping.current = active)}
+      onDelete={() => confirmDelete(heater)}
+    >
+      <View style={[styles.row, selected && styles.selected]} testID="heater-row">
+        <Touchable
+          aria-current={selected}
+          onPress={() => swiping.current || onOpen(id)}
+          style={styles.summary}
+        >
+          <HeaterSummary heater={heater} />
+        </Touchable>
+        <IconButton label={`Menu for ${displayLabel(heater)}`} icon="menu" onPress={openMenu} />
+      </View>
+    </SwipeToDelete>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.sheet,
+  },
+  selected: { backgroundColor: colors.selected },
+  summary: { flex: 1, paddingLeft: 16, paddingVertical: 12 },
+}));

@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { deleteAllData } from '@/db/store/disk-actions';
+import { useAppDispatch } from '@/db/store/hooks';
+import { Button } from '../ui/button';
+import { Field } from '../ui/field';
+import { Text } from '../ui/text';
+import { showToast } from '../ui/toast';
+
+const BUTTON = { alignSelf: 'flex-start' } as const;
+
+export function DeleteAllData(): ReactElement {
+  const dispatch = useAppDispatch();
+  const [confirmation, setConfirmation] = useState('');
+
+  async function deleteAll(): Promise<void> {
+    setConfirmation('');
+    const deleted = await dispatch(deleteAllData());
+    showToast(deleted ? 'All data deleted' : 'Could not delete the files — try again');
+  }
+
+  return (
+    <>
+      <Text>
+        The notebook is kept on this device and sent nowhere. Deleting removes every heater and
+        setting, and cannot be undone.
+      </Text>
+      <Field
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={confirmation}
+        onChangeText={setConfirmation}
+      />
+      <Button
+        label="Delete all data"
+        kind="danger"
+        icon="delete"
+        disabled={confirmation.trim() !== 'DELETE'}
+        onPress={deleteAll}
+        style={BUTTON}
+      />
+    </>
+  );
+}

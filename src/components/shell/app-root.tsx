@@ -1,0 +1,36 @@
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DialogProvider } from '../ui/dialog';
+import { ThemeProvider, useColors } from '../ui/theme';
+import { ToastHost } from '../ui/toast';
+import { FONTS } from '../ui/type';
+import { NotebookProvider } from './notebook-provider';
+import { UndoBars } from './undo-bars';
+
+function Screens(): ReactElement {
+  const { ground, sheet } = useColors();
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
+      <NotebookProvider ready={fontsLoaded || fontError !== null}>
+        <DialogProvider>
+          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: sheet } }} />
+          <UndoBars />
+        </DialogProvider>
+      </NotebookProvider>
+      <ToastHost />
+      <StatusBar style="auto" />
+    </GestureHandlerRootView>
+  );
+}
+
+export function AppRoot(): ReactElement {
+  return (
+    <ThemeProvider>
+      <Screens />
+    </ThemeProvider>
+  );
+}

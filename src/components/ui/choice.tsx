@@ -1,0 +1,83 @@
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
+import { moveFocusTo } from './focus';
+import { Text } from './text';
+import { RADIUS, themedStyles } from './theme';
+import { Touchable } from './touchable';
+
+interface Props<Value extends string> {
+  /** Points at the chosen option. */
+  ref?: Ref<View | null>;
+  label: string;
+  hideLabel?: boolean;
+  /** Separate chips that wrap, for options too many or too long for one bar. */
+  chips?: boolean;
+  options: Partial<Record<Value, string>>;
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Choice<Value extends string>({
+  ref,
+  label,
+  hideLabel,
+  chips,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactElement {
+  const styles = useStyles();
+  const values = Object.keys(options) as Value[];
+  const radios = useRef<Partial<Record<Value, View | null>>>({});
+  useImperativeHandle<View | null, View | null>(ref, () => radios.current[value] ?? null, [value]);
+
+  function step(from: number, by: number): void {
+    const next = values.at((from + by) % values.length) ?? value;
+    moveFocusTo(radios.current[next]);
+    onChange(next);
+  }
+
+  return (
+    <View style={styles.choice}>
+      {!hideLabel && <Text variant="smallStrong">{label}</Text>}
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {values.map((option, index) => {
+          const checked = option === value;
+          return (
+            <Touchable
+              key={option}
+              ref={(view) => void (radios.current[option] = view)}
+              role="radio"
+              aria-checked={checked}
+              tabIndex={checked ? 0 : -1}
+              onPress={() => onChange(option)}
+              onArrow={(by) => step(index, by)}
+              style={[styles.option, !chips && styles.segment, checked && styles.checked]}
+            >
+              <Text variant={chips ? 'smallStrong' : 'strong'} tone={checked ? 'onAction' : 'ink'}>
+                {options[option]}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  choice: { gap: 4 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  option: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: 8,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colors.outline,
+    backgroundColor: colors.well,
+  },
+  segment: { flexGrow: 1 },
+  checked: { backgroundColor: colors.action, borderColor: colors.action },
+}));

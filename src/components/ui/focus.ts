@@ -1,0 +1,7 @@
+import { AccessibilityInfo, Keyboard, type View } from 'react-native';
+
+/** Focuses a control that is not a text field. On a phone that means the screen reader's focus. */
+export function moveFocusTo(control: View | null | undefined): void {
+  Keyboard.dismiss();
+  if (control) AccessibilityInfo.sendAccessibilityEvent(control, 'focus');
+}

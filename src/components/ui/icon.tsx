@@ -1,0 +1,50 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Copy from 'lucide-react-native/icons/copy';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { useColors, type Tone } from './theme';
+
+const ICONS = {
+  add: Plus,
+  back: ChevronLeft,
+  check: Check,
+  close: X,
+  copy: Copy,
+  delete: Trash,
+  expand: ChevronDown,
+  forward: ChevronRight,
+  menu: EllipsisVertical,
+  queue: ListOrdered,
+  refresh: RefreshCw,
+  review: ClipboardCheck,
+  settings: Settings,
+  share: Share,
+  tag: Tag,
+  warning: TriangleAlert,
+};
+
+export type IconName = keyof typeof ICONS;
+
+interface Props {
+  name: IconName;
+  tone: Tone;
+  size?: number;
+}
+
+export const Icon = memo(function Icon({ name, tone, size = 20 }: Props): ReactElement {
+  const Drawing = ICONS[name];
+  return <Drawing aria-hidden color={useColors()[tone]} size={size} style={{ flexShrink: 0 }} />;
+});

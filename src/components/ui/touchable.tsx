@@ -1,0 +1,56 @@
+import type { ReactElement, Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { TOUCH_SIZE } from './theme';
+
+export interface TouchableProps extends PressableProps {
+  ref?: Ref<View>;
+  style?: StyleProp<ViewStyle>;
+  /** For a radio or a tab: an arrow key asks for the previous or next one. */
+  onArrow?: (step: -1 | 1) => void;
+  onPress: () => void;
+}
+
+const ARROWS: Partial<Record<string, -1 | 1>> = {
+  ArrowLeft: -1,
+  ArrowUp: -1,
+  ArrowRight: 1,
+  ArrowDown: 1,
+};
+
+export function Touchable({
+  style,
+  role = 'button',
+  onArrow,
+  ...rest
+}: TouchableProps): ReactElement {
+  // In a browser, Pressable answers Space only when it is a button.
+  const keys = role !== 'button' && {
+    onKeyDown(event: KeyboardEvent): void {
+      const step = ARROWS[event.key];
+      if (event.key === ' ') rest.onPress();
+      else if (step && onArrow) onArrow(step);
+      else return;
+      event.preventDefault();
+    },
+  };
+  return (
+    <Pressable
+      {...rest}
+      {...(keys as object)}
+      role={role}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
+  pressed: { opacity: 0.6 },
+});

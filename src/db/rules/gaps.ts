@@ -1,0 +1,59 @@
+import { FIELD_NAMES, NEEDED_TO_FILE, type Heater } from '../heater';
+import { isBlank, listOf } from '../text';
+import { mentionsValveOrHose } from './wording/mentions';
+
+/** In the order that gaps are listed: those that can block filing come first. */
+export const GAP_FIELDS = [
+  ...NEEDED_TO_FILE,
+  'checkDateNote',
+  'locationNote',
+  'clarityLevel',
+  'followUpNote',
+] as const;
+
+export type GapField = (typeof GAP_FIELDS)[number];
+
+export interface Gap {
+  field: GapField;
+  blocking: boolean;
+}
+
+export function findGaps(heater: Heater): Gap[] {
+  const gaps: Gap[] = [];
+  if (isBlank(heater.label)) gaps.push({ field: 'label', blocking: true });
+  if (isBlank(heater.clarityNote)) gaps.push({ field: 'clarityNote', blocking: true });
+  if (isBlank(heater.valveHoseAction)) {
+    gaps.push({ field: 'valveHoseAction', blocking: true });
+  } else if (!mentionsValveOrHose(heater.valveHoseAction)) {
+    gaps.push({ field: 'valveHoseAction', blocking: false });
+  }
+  if (isBlank(heater.checkDateNote)) gaps.push({ field: 'checkDateNote', blocking: false });
+  if (isBlank(heater.locationNote)) gaps.push({ field: 'locationNote', blocking: false });
+  if (heater.clarityLevel === 'unknown') gaps.push({ field: 'clarityLevel', blocking: false });
+  if (heater.status === 'flushed' && isBlank(heater.followUpNote)) {
+    gaps.push({ field: 'followUpNote', blocking: false });
+  }
+  return gaps;
+}
+
+/** An empty label blocks filing but is not one of the seven gaps that score. */
+export function scoringGapCount(gaps: readonly Gap[]): number {
+  return gaps[0]?.field === 'label' ? gaps.length - 1 : gaps.length;
+}
+
+export function nameGaps(gaps: readonly Gap[]): string {
+  return listOf(
+    gaps.map(({ field, blocking }) =>
+      field === 'valveHoseAction' && !blocking
+        ? 'valve or hose wording'
+        : FIELD_NAMES[field].toLowerCase(),
+    ),
+  );
+}
+
+/** Why the heater cannot be Filed, or null if it can. */
+export function filingRefusal(heater: Heater): string | null {
+  const blocking = findGaps(heater).filter((gap) => gap.blocking);
+  if (blocking.length === 0) return null;
+  return `Cannot be filed while the ${nameGaps(blocking)} ${blocking.length > 1 ? 'are' : 'is'} empty.`;
+}

@@ -1,0 +1,120 @@
+import groupBy from 'lodash/groupBy';
+import upperFirst from 'lodash/upperFirst';
+import {
+  CLARITY_NAMES,
+  TEXT_LIMITS,
+  type ChecklistItem,
+  type DismissedHint,
+  type Heater,
+  type HeaterChange,
+} from '../heater';
+import { lengthOf, oneLine, shorten } from '../text';
+import { assess } from './assess';
+import type { Finding } from './finding';
+import { hintKey, hints, type Hint } from './hints';
+import { FULL_READINESS, nameItems, readinessOf, untickedItems } from './readiness';
+import { locate, type WordSpan } from './wording/words';
+
+export interface HintFinding extends Finding {
+  /** What to remember if the user dismisses it. */
+  dismissal: DismissedHint[];
+}
+
+type Wording = Pick<Finding, 'field' | 'message'> & { fixLabel: string; change?: HeaterChange };
+
+function inCaseOf(typed: string, word: string): string {
+  if (typed === typed.toUpperCase()) return word.toUpperCase();
+  return /^[A-Z]/.test(typed) ? upperFirst(word) : word;
+}
+
+function rewording(
+  note: string,
+  words: WordSpan,
+  say: (typed: string) => { message: string; replacement: string },
+): Wording {
+  const field = 'valveHoseAction';
+  const { start, end } = locate(note, words);
+  const { message, replacement } = say(note.slice(start, end));
+  const reworded = note.slice(0, start) + replacement + note.slice(end);
+  return lengthOf(reworded) <= TEXT_LIMITS[field]
+    ? { field, message, fixLabel: `Write “${oneLine(replacement)}”`, change: { [field]: reworded } }
+    : { field, message, fixLabel: 'Edit note' };
+}
+
+function tickWording({ checklist }: Heater, items: ChecklistItem[], tick: boolean): Wording {
+  const several = items.length > 1;
+  return {
+    field: 'checklist',
+    message: tick
+      ? `Done according to the note, but not ticked: ${nameItems(items)}.`
+      : `Ticked, but not done according to the note: ${nameItems(items)}.`,
+    fixLabel: `${tick ? 'Tick' : 'Untick'} ${several ? `these ${items.length}` : 'it'}`,
+    change: {
+      checklist: { ...checklist, ...Object.fromEntries(items.map((item) => [item, tick])) },
+    },
+  };
+}
+
+function wordingOf(heater: Heater, hint: Hint, items: ChecklistItem[]): Wording {
+  const note = heater.valveHoseAction;
+  switch (hint.kind) {
+    case 'other-name':
+      return rewording(note, hint.words, (typed) => ({
+        message: `“${oneLine(typed)}” looks like a name for a valve.`,
+        replacement: `${typed} ${note === note.toUpperCase() ? 'VALVE' : 'valve'}`,
+      }));
+    case 'typo':
+      return rewording(note, hint.words, (typed) => ({
+        message: `“${typed}” may be a slip for “${hint.meant}”.`,
+        replacement: inCaseOf(typed, hint.meant),
+      }));
+    case 'open-problem': {
+      const { start, end } = locate(note, hint.words);
+      return {
+        field: 'followUpNote',
+        message: `The valve or hose note says “${shorten(note.slice(start, end), 40)}” and there is no follow-up.`,
+        fixLabel: 'Add follow-up',
+      };
+    }
+    case 'tick-suggested':
+    case 'tick-conflict':
+      return tickWording(heater, items, hint.kind === 'tick-suggested');
+    case 'clarity-mismatch':
+      return {
+        field: 'clarityLevel',
+        message: `The clarity note reads as ${CLARITY_NAMES[hint.level]}, but the level is ${CLARITY_NAMES[heater.clarityLevel]}.`,
+        fixLabel: `Set to ${CLARITY_NAMES[hint.level]}`,
+        change: { clarityLevel: hint.level },
+      };
+    case 'placeholder':
+      return {
+        field: hint.field,
+        message: `“${shorten(heater[hint.field], 40)}” looks like a placeholder.`,
+        fixLabel: 'Fill in',
+      };
+    case 'flushed-not-ready':
+      return {
+        field: 'checklist',
+        message: `Marked Flushed with ${readinessOf(heater.checklist)} of ${FULL_READINESS} recorded. Not ticked: ${nameItems(untickedItems(heater.checklist))}.`,
+        fixLabel: 'Show unticked',
+      };
+  }
+}
+
+/** Hints of one kind from one field make one finding, so several ticks are one tap. */
+export function hintFindings(heater: Heater): HintFinding[] {
+  const groups = groupBy(hints(heater), ({ kind, field }) => `${kind}:${field}`);
+  return Object.entries(groups).map(([id, group]) => {
+    const items = group.flatMap((hint) => ('item' in hint ? [hint.item] : []));
+    const { field, message, fixLabel, change } = wordingOf(heater, group[0]!, items);
+    return {
+      id,
+      tier: 'hint',
+      field,
+      message,
+      scoreAfter: change && assess({ ...heater, ...change }).score,
+      fix: { label: fixLabel, change: change && (() => change) },
+      dismissal: group.map((hint) => ({ key: hintKey(hint), field: hint.field })),
+    };
+  });
+}

@@ -1,0 +1,58 @@
+import { CHECKLIST_ITEMS, type ChecklistItem, type ClarityLevel, type Heater } from '../heater';
+import { isBlank } from '../text';
+import { FULL_READINESS, readinessOf } from './readiness';
+import { mentionsValveOrHose } from './wording/mentions';
+import { isPlaceholder } from './wording/placeholder';
+import { readClarityNote } from './wording/read-clarity-note';
+import { readValveNote } from './wording/read-valve-note';
+import type { WordSpan } from './wording/words';
+
+const PLACEHOLDER_FIELDS = ['checkDateNote', 'locationNote', 'clarityNote'] as const;
+
+/** `field` is what the hint was read from; changing it ends a dismissal. */
+export type Hint =
+  | { kind: 'other-name' | 'open-problem'; field: 'valveHoseAction'; words: WordSpan }
+  | { kind: 'typo'; field: 'valveHoseAction'; words: WordSpan; meant: string }
+  | { kind: 'tick-suggested' | 'tick-conflict'; field: 'valveHoseAction'; item: ChecklistItem }
+  | { kind: 'clarity-mismatch'; field: 'clarityNote'; level: ClarityLevel }
+  | { kind: 'placeholder'; field: (typeof PLACEHOLDER_FIELDS)[number] }
+  | { kind: 'flushed-not-ready'; field: 'checklist' };
+
+export function hintKey(hint: Hint): string {
+  return `${hint.kind}:${'item' in hint ? hint.item : hint.field}`;
+}
+
+function valveNoteHints(heater: Heater): Hint[] {
+  const field = 'valveHoseAction';
+  const note = heater[field];
+  const { steps, openProblem, otherName, slip } = readValveNote(note, mentionsValveOrHose(note));
+  const found: Hint[] = [];
+  if (slip) found.push({ kind: 'typo', field, words: slip, meant: slip.meant });
+  if (otherName) found.push({ kind: 'other-name', field, words: otherName });
+  if (openProblem && isBlank(heater.followUpNote)) {
+    found.push({ kind: 'open-problem', field, words: openProblem });
+  }
+  for (const item of CHECKLIST_ITEMS) {
+    const ticked = heater.checklist[item];
+    if (steps[item] === 'done' && !ticked) found.push({ kind: 'tick-suggested', field, item });
+    if (steps[item] === 'notDone' && ticked) found.push({ kind: 'tick-conflict', field, item });
+  }
+  return found;
+}
+
+/** What is worth a look, less what the user has dismissed. No hint changes a score. */
+export function hints(heater: Heater): Hint[] {
+  const found = valveNoteHints(heater);
+  const level = readClarityNote(heater.clarityNote);
+  if (level && level !== heater.clarityLevel) {
+    found.push({ kind: 'clarity-mismatch', field: 'clarityNote', level });
+  }
+  for (const field of PLACEHOLDER_FIELDS) {
+    if (isPlaceholder(heater[field])) found.push({ kind: 'placeholder', field });
+  }
+  if (heater.status === 'flushed' && readinessOf(heater.checklist) < FULL_READINESS) {
+    found.push({ kind: 'flushed-not-ready', field: 'checklist' });
+  }
+  const dismissed = heater.dismissedHints ?? [];
+  return found.filter((hint) => !dismissed.some(({ key }) => key === hintKey(hint)));
+}

@@ -1,0 +1,3 @@
+export { assess } from './assess';
+export { hints } from './hints';
+export { planQueue } from './queue';

@@ -1,0 +1,44 @@
+import { CHECKLIST_ITEMS, type Checklist, type ChecklistItem } from '../heater';
+import { countOf, listOf } from '../text';
+
+export const FULL_READINESS = CHECKLIST_ITEMS.length;
+
+export const ITEM_SHORT_NAMES: Record<ChecklistItem, string> = {
+  powerOff: 'Power or gas',
+  supplyClosed: 'Cold supply',
+  hoseRouted: 'Hose',
+  valveChecked: 'Drain valve',
+  areaProtected: 'Area protection',
+};
+
+export function readinessOf(checklist: Checklist): number {
+  return (
+    +checklist.powerOff +
+    +checklist.supplyClosed +
+    +checklist.hoseRouted +
+    +checklist.valveChecked +
+    +checklist.areaProtected
+  );
+}
+
+export function readinessPoints(readiness: number): number {
+  if (readiness === FULL_READINESS) return 0;
+  return readiness >= 3 ? 1 : 2;
+}
+
+export function untickedItems(checklist: Checklist): ChecklistItem[] {
+  return CHECKLIST_ITEMS.filter((item) => !checklist[item]);
+}
+
+export function nameItems(items: readonly ChecklistItem[]): string {
+  return listOf(items.map((item) => ITEM_SHORT_NAMES[item].toLowerCase()));
+}
+
+export function explainReadiness(checklist: Checklist): string {
+  const readiness = readinessOf(checklist);
+  if (readiness === FULL_READINESS) return `${readiness} of ${FULL_READINESS} recorded.`;
+  let ticks = 1;
+  while (readinessPoints(readiness + ticks) === readinessPoints(readiness)) ticks++;
+  const effect = `${countOf(ticks, 'more tick')} ${ticks === 1 ? 'lowers' : 'lower'} the score by 1`;
+  return `Not ticked: ${nameItems(untickedItems(checklist))}. ${effect}.`;
+}

@@ -1,0 +1,61 @@
+import { tagGroup, type Reading, type Tag, type Term } from './terms';
+
+export const PARTS = tagGroup('HOSE', 'VALVE', 'DRAIN_VALVE', 'SUPPLY', 'RELIEF', 'TAP', 'DRAIN');
+const REFERRED_TO = { ...PARTS, ...tagGroup('POWER', 'FIXTURE', 'HEATER') };
+
+/** For a first tag, the tags that may follow it within one name: "cold water inlet valve". */
+const ONE_NAME: Partial<Record<Tag, Partial<Record<Tag, true>>>> = {
+  SUPPLY: tagGroup('SUPPLY', 'VALVE', 'WATER', 'TAP'),
+  WATER: tagGroup('SUPPLY', 'VALVE'),
+  POWER: tagGroup('POWER', 'VALVE'),
+  RELIEF: tagGroup('RELIEF', 'VALVE'),
+  DRAIN_VALVE: tagGroup('DRAIN_VALVE', 'VALVE'),
+  COVER: tagGroup('COVER'),
+};
+
+const STARTS_NOUN = new Set(['the', 'a', 'main', 'new', 'old']);
+const SAID_OF_NOUN = tagGroup('SHUT', 'JAM', 'DAMAGE', 'LEAK', 'VALVE', 'WONT', 'PIECE', 'OPEN');
+
+/** "The shut off is stuck" and "the drain off" name parts, though they are spelled like actions. */
+export function isPartSpelledAsAction({ words, terms }: Reading, at: number): boolean {
+  const term = terms[at]!;
+  const first = words[term.from];
+  if (words[term.from + 1] !== 'off' || (first !== 'shut' && first !== 'drain')) return false;
+  if (STARTS_NOUN.has(words[term.from - 1] ?? '')) return true;
+  const following = terms.slice(at + 1, at + 5).filter(({ from }) => from > term.from + 1);
+  const next = following.find(({ tag }) => tag !== 'WAS');
+  if (!next) return false;
+  if (next.tag === 'ON') return following.some(({ tag }) => SAID_OF_NOUN[tag]);
+  const isObject = words[next.from - 1] === 'the' || terms[at - 1]?.tag === 'POWER';
+  return (
+    !isObject &&
+    (SAID_OF_NOUN[next.tag] === true || (first === 'drain' && next.tag === 'CHECK')) &&
+    !(next.tag === 'OPEN' && words[next.from] === 'opened')
+  );
+}
+
+/** Joins the words of each part's name into one term, and replaces "it" by the part it means. */
+export function resolveParts(reading: Reading): Term[] {
+  const resolved: Term[] = [];
+  let previous: Term | undefined;
+  let lastPart: Tag = 'OTHER';
+  reading.terms.forEach((term, at) => {
+    if ((term.tag === 'SHUT' || term.tag === 'DRAIN') && isPartSpelledAsAction(reading, at)) {
+      term.tag = term.tag === 'SHUT' ? 'SUPPLY' : 'DRAIN_VALVE';
+      term.to = term.from + 2;
+    }
+    if (previous && term.from < previous.to) return;
+    if (previous?.to === term.from && ONE_NAME[previous.tag]?.[term.tag]) {
+      if (previous.tag === 'WATER') previous.tag = lastPart = 'SUPPLY';
+      previous.to = term.to;
+      return;
+    }
+    if (term.tag === 'IT') term.tag = lastPart;
+    else if (REFERRED_TO[term.tag]) {
+      // Where a hose goes is not what the note is about.
+      if (previous?.tag !== 'TO' && previous?.tag !== 'IN') lastPart = term.tag;
+    }
+    resolved.push((previous = term));
+  });
+  return resolved;
+}

@@ -1,0 +1,53 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
+import { keysOf, newHeater, textError, type Heater, type TextField } from '../heater';
+import { isUnfiled } from '../rules/queue';
+import { isBlank } from '../text';
+import { assessed, labelKeyOf } from './derived';
+import type { RootState } from './store';
+
+export const selectHeaters = (state: RootState): Heater[] => state.notebook.heaters;
+
+/** A stored heater, or the editor's new one. */
+export function selectHeater({ editor, notebook }: RootState, id: string): Heater | undefined {
+  if (editor?.unstored?.id === id) return editor.unstored;
+  return notebook.heaters.find((heater) => heater.id === id);
+}
+
+export const selectReviewBadge = createSelector(
+  [selectHeaters],
+  (heaters) => {
+    let count = 0;
+    for (const heater of heaters) {
+      if (isUnfiled(heater) && assessed(heater).assessment.gaps.length > 0) count++;
+    }
+    return count;
+  },
+  { memoize: lruMemoize, argsMemoize: lruMemoize },
+);
+
+export function selectDuplicate(state: RootState, heater: Heater): Heater | undefined {
+  const key = labelKeyOf(heater);
+  return selectHeaters(state).find((other) => other.id !== heater.id && labelKeyOf(other) === key);
+}
+
+/** Fields of this heater that hold text which could not be stored. */
+export function selectUnsavedFields(state: RootState, id: string): TextField[] {
+  const { editor } = state;
+  const heater = selectHeater(state, id);
+  if (editor?.id !== id || !heater) return [];
+  return keysOf(editor.typed).filter((field) => {
+    const text = editor.typed[field] ?? '';
+    return textError(field, text, heater.status) && !(isBlank(text) && isBlank(heater[field]));
+  });
+}
+
+/** Whether closing the editor would drop something that the user entered. */
+export function selectHasUnsavedTyping(state: RootState): boolean {
+  const { editor } = state;
+  if (!editor) return false;
+  if (selectUnsavedFields(state, editor.id).length > 0) return true;
+  if (!editor.unstored) return false;
+  const { id, createdAt } = editor.unstored;
+  return !isEqual({ ...editor.unstored, updatedAt: createdAt }, newHeater(id, createdAt));
+}

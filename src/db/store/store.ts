@@ -1,0 +1,50 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { NotebookStorage } from '../storage/types';
+import { createAutosave, type Autosave } from './autosave';
+import { diskSlice, writeFailed, writeSucceeded } from './disk-slice';
+import { editorSlice } from './editor-slice';
+import { notebookSlice } from './notebook-slice';
+import { undoSlice } from './undo-slice';
+import { viewSlice } from './view-slice';
+
+export interface Services {
+  storage: NotebookStorage;
+  clearExports(): void;
+  newId(): string;
+  now(): Date;
+}
+
+const reducer = combineSlices(notebookSlice, diskSlice, editorSlice, undoSlice, viewSlice);
+
+type Extra = Services & { autosave: Autosave };
+export type RootState = ReturnType<typeof reducer>;
+export type Thunk<Result = void> = ThunkAction<Result, RootState, Extra, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, Extra, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createStore(services: Services): AppStore {
+  const autosave = createAutosave(services.storage, (succeeded) =>
+    store.dispatch(succeeded ? writeSucceeded() : writeFailed()),
+  );
+  const store: AppStore = configureStore({
+    reducer,
+    // A browser extension has no business reading a private notebook.
+    devTools: false,
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: { ...services, autosave } },
+        // These development checks walk every row on every keystroke.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  store.subscribe(() => autosave.changed(store.getState().notebook));
+  return store;
+}

@@ -1,0 +1,63 @@
+// Controls, zero-width and direction marks, fillers and variation selectors: all draw nothing.
+export const INVISIBLE =
+  '\\u0000-\\u0008\\u000e-\\u001f\\u007f-\\u009f\\u00ad\\u061c\\u115f\\u1160\\u180e' +
+  '\\u200b-\\u200f\\u202a-\\u202e\\u2060-\\u206f\\u2800\\u3164\\ufeff\\uffa0' +
+  '\\u034f\\u17b4\\u17b5\\ufe00-\\ufe0f';
+
+const VISIBLE = new RegExp(`[^\\s${INVISIBLE}]`);
+const UNSEEN_OR_ACCENT = new RegExp(`[${INVISIBLE}\\u0300-\\u036f]`, 'g');
+const NOT_PLAIN_ASCII = /[^\n -_a-~]/;
+const ODD_SPACING = /^\s|\s$|\s\s|[^\S ]|\u0085/;
+const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
+
+export function isBlank(text: string): boolean {
+  const first = text.charCodeAt(0);
+  return first > 32 && first < 127 ? false : !VISIBLE.test(text);
+}
+
+/** Code points, with a letter and its separately typed accent counted as one. */
+export function lengthOf(text: string): number {
+  return text.normalize('NFC').replace(SURROGATE_PAIR, '.').length;
+}
+
+export function oneLine(text: string): string {
+  return ODD_SPACING.test(text) ? text.replace(/[\s\u0085]+/g, ' ').trim() : text;
+}
+
+/** Text with case, accents, invisible characters and the style of quotes and dashes removed. */
+export function fold(text: string): string {
+  if (!NOT_PLAIN_ASCII.test(text)) return text.toLowerCase();
+  return text
+    .replace(/[‘’‛ʼ´`′]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u2010-\u2012\u2212]/g, '-')
+    .replace(UNSEEN_OR_ACCENT, '');
+}
+
+export function shorten(text: string, most: number): string {
+  const characters = [...oneLine(text)];
+  return characters.length <= most
+    ? characters.join('')
+    : `${characters.slice(0, most).join('').trimEnd()}…`;
+}
+
+export function countOf(count: number, noun: string): string {
+  return `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function withCommas(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+export function listOf(items: readonly string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** The day on the user's wall clock, as 2027-01-31. */
+export function localDay(date: Date): string {
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map((part) => String(part).padStart(2, '0'))
+    .join('-');
+}

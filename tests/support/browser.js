@@ -1,0 +1,70 @@
+import { EMPTY_NOTEBOOK } from '../../src/db/notebook';
+
+export const documentOf = (heaters) => JSON.stringify({ ...EMPTY_NOTEBOOK, version: 1, heaters });
+
+/** Writes `files` into the app's IndexedDB store, and returns all that the store holds. */
+export function storedFiles(page, files = {}) {
+  return page.evaluate(async (written) => {
+    const result = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const opening = indexedDB.open('flush-planner');
+    opening.onupgradeneeded = () => opening.result.createObjectStore('files');
+    const transaction = (await result(opening)).transaction('files', 'readwrite');
+    const store = transaction.objectStore('files');
+    for (const [name, text] of Object.entries(written)) store.put(text, name);
+    const [names, texts] = [store.getAllKeys(), store.getAll()];
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+    return Object.fromEntries(names.result.map((name, index) => [name, texts.result[index]]));
+  }, files);
+}
+
+export async function launchWithFiles(page, files, path = '/') {
+  // Any page of the same origin that does not start the app.
+  await page.goto('/metadata.json');
+  await storedFiles(page, files);
+  await page.goto(path);
+}
+
+export async function launch(page, heaters = [], path = '/') {
+  await launchWithFiles(
+    page,
+    heaters.length > 0 ? { 'notebook.json': documentOf(heaters) } : {},
+    path,
+  );
+  await page.getByRole('main').waitFor();
+}
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const text = (scope, words) =>
+  scope.getByText(words, { exact: true }).filter({ visible: true });
+export const rows = (page) => page.getByTestId('heater-row').filter({ visible: true });
+export const radio = (page, group, name) =>
+  page.getByRole('radiogroup', { name: group }).getByRole('radio', { name, exact: true });
+
+const isNarrow = (page) => page.viewportSize().width < 760;
+
+/** Leaves the editor, if it has a screen of its own. */
+export async function backToList(page) {
+  if (await button(page, 'Back').isVisible()) await button(page, 'Back').click();
+}
+
+export async function openTab(page, name) {
+  await backToList(page);
+  await page.getByRole('tab', { name }).click();
+  if (!isNarrow(page)) await page.getByRole('heading', { name, level: 1 }).waitFor();
+}
+
+export async function openRow(page, label) {
+  await backToList(page);
+  await rows(page).getByText(label, { exact: true }).click();
+  await field(page, 'Label').waitFor();
+}
+
+export async function addHeater(page, label) {
+  await backToList(page);
+  await button(page, 'Add heater').click();
+  await field(page, 'Label').fill(label);
+}
+
+export const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());

@@ -1,11 +1,32 @@
+const PUBLISHED_UNBUILT = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'react-redux',
+  '@reduxjs/toolkit',
+  'immer',
+  '@shopify/flash-list',
+];
+
+const project = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  transformIgnorePatterns: [`node_modules/(?!${PUBLISHED_UNBUILT.join('|')})`],
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+const SCREENS = '<rootDir>/tests/screens/*.test.js';
+
 module.exports = {
+  testTimeout: 120_000,
   projects: [
-    {
-      displayName: 'db',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/src/**/*.test.js'],
-      transform: { '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
-      transformIgnorePatterns: ['node_modules/(?!expo/)'],
-    },
+    project('ios', [SCREENS, '<rootDir>/src/**/*.test.js']),
+    project('android', [SCREENS]),
   ],
 };

@@ -26,3 +26,23 @@ export const completeHeater = (fields = {}) =>
     status: 'flushed',
     ...fields,
   });
+
+/** Heaters that score 3, 10 and 6, and a filed one. */
+export const queueHeaters = () => [
+  completeHeater({ label: 'Three', clarityLevel: 'cloudy' }),
+  completeHeater({
+    label: 'Ten',
+    priority: 'high',
+    clarityLevel: 'gritty',
+    status: 'planned',
+    checklist: ticks(0),
+  }),
+  completeHeater({ label: 'Six', priority: 'high', clarityLevel: 'cloudy' }),
+  completeHeater({ label: 'Done', status: 'filed' }),
+];
+
+export const QUEUE_TEXT = [
+  '[10] Flush soon — Ten — Finish flush checklist (0/5), then flush',
+  '[6] Watch sediment — Six — Recheck sediment at next seasonal check',
+  '[3] Routine check — Three — Log routine check',
+].join('\n');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { bareHeater, completeHeater, ticks } from '../../../tests/support/heaters';
 import { readNotes, scoreNotes } from '../../../tests/support/labelled-notes';
 import { assess, planQueue } from '.';

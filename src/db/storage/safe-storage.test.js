@@ -1,0 +1,70 @@
+import { readFileSync } from 'node:fs';
+import { bareHeater } from '../../../tests/support/heaters';
+import { EMPTY_NOTEBOOK } from '../notebook';
+import { decode, encode } from './document';
+import { createSafeStorage, MAIN, PREVIOUS } from './safe-storage';
+
+const notebookOf = (label) => ({ ...EMPTY_NOTEBOOK, heaters: [bareHeater({ label })] });
+const [OLDER, OLD, NEW] = ['Older', 'Old', 'New'].map(notebookOf);
+
+/** Storage over `disk` that is killed once it has taken `budget.steps` steps. */
+function storageOn(disk, budget = { steps: Infinity }) {
+  const step = (change) => {
+    if (budget.steps-- <= 0) throw new Error('Killed');
+    return change();
+  };
+  return createSafeStorage({
+    list: async () => step(() => Object.keys(disk)),
+    read: async (name) => step(() => disk[name]),
+    async write(name, text) {
+      for (const part of ['', text.slice(0, 40), text]) step(() => (disk[name] = part));
+    },
+    async move(from, to) {
+      step(() => delete disk[to]);
+      step(() => (disk[to] = disk[from]));
+      step(() => delete disk[from]);
+    },
+  });
+}
+
+test('a kill at any step of a save, and of the recovery after it, leaves a whole notebook', async () => {
+  for (let saveSteps = 0, saved = false; !saved; saveSteps++) {
+    for (let loadSteps = 0, loaded = false; !loaded; loadSteps++) {
+      const disk = { [MAIN]: encode(OLD), [PREVIOUS]: encode(OLDER) };
+      saved = await storageOn(disk, { steps: saveSteps })
+        .save(NEW)
+        .then(
+          () => true,
+          () => false,
+        );
+      const budget = { steps: loadSteps };
+      await storageOn(disk, budget)
+        .load()
+        .catch(() => undefined);
+      loaded = budget.steps >= 0;
+      const { notebook } = await storageOn(disk).load();
+      expect(saved ? [NEW] : [OLD, NEW]).toContainEqual(notebook);
+    }
+  }
+});
+
+test('a damaged file is kept aside and the last good copy opens', async () => {
+  const disk = { [MAIN]: '{"vers', [PREVIOUS]: encode(OLD) };
+  expect(await storageOn(disk).load()).toMatchObject({
+    notebook: OLD,
+    recovery: 'opened-last-good-copy',
+  });
+  expect(disk['notebook.set-aside-1.json']).toBe('{"vers');
+});
+
+test('a newer format is left as it is', async () => {
+  const disk = { [MAIN]: '{"version":2}' };
+  expect(await storageOn(disk).load()).toEqual({ kind: 'newer' });
+  expect(disk).toEqual({ [MAIN]: '{"version":2}' });
+});
+
+test('the fixture of format 1 opens whole', () => {
+  const text = readFileSync('tests/fixtures/notebook-v1.json', 'utf8');
+  const { heaters, settings } = JSON.parse(text);
+  expect(decode(text).notebook).toEqual({ heaters, settings });
+});

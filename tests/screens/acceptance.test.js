@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { completeHeater, QUEUE_TEXT, queueHeaters } from '../support/heaters';
+import { copied, launch, press, type, wait } from '../support/render-app';
+
+const shows = (words) => expect(screen.getAllByText(words)[0]).toBeOnTheScreen();
+
+test('1. New row scores correctly', async () => {
+  await launch([]);
+  await press('button', 'Add heater');
+  type('Label', 'Basement 50 gal');
+  await press('radio', 'High');
+  await press('radio', 'Gritty');
+  ['Why it scores 12', 'Flush soon', 'Complete missing details before filing'].forEach(shows);
+});
+
+test('2. Complete row scores low', async () => {
+  await launch([completeHeater()]);
+  await press('button', 'Behind the furnace');
+  ['Why it scores 1', 'Routine check'].forEach(shows);
+});
+
+test('3. Valve/hose wording check', async () => {
+  await launch([completeHeater({ valveHoseAction: 'done' })]);
+  await press('tab', 'Review');
+  shows('“done” names neither valve nor hose.');
+});
+
+test('4. Filing blocked by gaps', async () => {
+  await launch([completeHeater({ clarityNote: '' })]);
+  await press('button', 'Behind the furnace');
+  await press('radio', 'Filed');
+  shows('Cannot be filed while the flush clarity note is empty.');
+  expect(screen.getByRole('radio', { name: 'Flushed' })).toBeChecked();
+});
+
+test('5. Plan queue order and copy', async () => {
+  await launch(queueHeaters());
+  await press('tab', 'Plan');
+  await press('button', 'Copy queue');
+  expect(copied()).toBe(QUEUE_TEXT);
+  shows('Copied 3 actions');
+});
+
+test('9. Data persists', async () => {
+  await launch([]);
+  for (const label of ['Attic', 'Garage']) {
+    await press('button', 'Add heater');
+    type('Label', label);
+    type('Location note', `In the ${label}`);
+    await press('button', 'Back');
+  }
+  await wait(600);
+  screen.unmount();
+  await launch();
+  ['Attic', 'Garage', 'In the Attic', 'In the Garage'].forEach(shows);
+});

@@ -54,3 +54,23 @@ test('9. Data persists', async () => {
   await launch();
   ['Attic', 'Garage', 'In the Attic', 'In the Garage'].forEach(shows);
 });
+
+test.each([
+  ['6. CSV export quoting', { clarityNote: 'Rusty, "sandy"' }, ',"Rusty, ""sandy""",'],
+  ['7. Formula cells are neutralised', { label: '=SUM(A1)' }, `plan_action\r\n"'=SUM(A1)",`],
+])('%s', async (_, fields, cell) => {
+  await launch([completeHeater(fields)]);
+  await press('tab', 'Export');
+  await press('radio', 'CSV');
+  await press('button', 'Copy');
+  expect(copied()).toContain('sediment_score,sediment_band,plan_action');
+  expect(copied()).toContain(cell);
+});
+
+test('11. Empty Export screen', async () => {
+  await launch([]);
+  await press('tab', 'Export');
+  shows('Add a heater to export');
+  for (const name of ['Copy', 'Share file'])
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+});

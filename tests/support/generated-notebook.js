@@ -41,5 +41,6 @@ export function generateNotebook(count, { full = false, seed = 7 } = {}) {
       status,
     });
   });
-  return { ...EMPTY_NOTEBOOK, heaters };
+  // As a loaded notebook is: built strings would each have to be flattened on their first use.
+  return JSON.parse(JSON.stringify({ ...EMPTY_NOTEBOOK, heaters }));
 }

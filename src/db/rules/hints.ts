@@ -1,7 +1,6 @@
 import { CHECKLIST_ITEMS, type ChecklistItem, type ClarityLevel, type Heater } from '../heater';
 import { isBlank } from '../text';
 import { FULL_READINESS, readinessOf } from './readiness';
-import { mentionsValveOrHose } from './wording/mentions';
 import { isPlaceholder } from './wording/placeholder';
 import { readClarityNote } from './wording/read-clarity-note';
 import { readValveNote } from './wording/read-valve-note';
@@ -24,14 +23,12 @@ export function hintKey(hint: Hint): string {
 
 function valveNoteHints(heater: Heater): Hint[] {
   const field = 'valveHoseAction';
-  const note = heater[field];
-  const { steps, openProblem, otherName, slip } = readValveNote(note, mentionsValveOrHose(note));
+  const hasFollowUp = !isBlank(heater.followUpNote);
+  const { steps, openProblem, otherName, slip } = readValveNote(heater[field], hasFollowUp);
   const found: Hint[] = [];
   if (slip) found.push({ kind: 'typo', field, words: slip, meant: slip.meant });
   if (otherName) found.push({ kind: 'other-name', field, words: otherName });
-  if (openProblem && isBlank(heater.followUpNote)) {
-    found.push({ kind: 'open-problem', field, words: openProblem });
-  }
+  if (openProblem) found.push({ kind: 'open-problem', field, words: openProblem });
   for (const item of CHECKLIST_ITEMS) {
     const ticked = heater.checklist[item];
     if (steps[item] === 'done' && !ticked) found.push({ kind: 'tick-suggested', field, item });

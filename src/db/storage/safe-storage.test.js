@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { bareHeater } from '../../../tests/support/heaters';
+import { memoryFiles } from '../../../tests/support/memory-files';
 import { EMPTY_NOTEBOOK } from '../notebook';
 import { decode, encode } from './document';
 import { createSafeStorage, MAIN, PREVIOUS } from './safe-storage';
@@ -8,24 +9,12 @@ const notebookOf = (label) => ({ ...EMPTY_NOTEBOOK, heaters: [bareHeater({ label
 const [OLDER, OLD, NEW] = ['Older', 'Old', 'New'].map(notebookOf);
 
 /** Storage over `disk` that is killed once it has taken `budget.steps` steps. */
-function storageOn(disk, budget = { steps: Infinity }) {
-  const step = (change) => {
-    if (budget.steps-- <= 0) throw new Error('Killed');
-    return change();
-  };
-  return createSafeStorage({
-    list: async () => step(() => Object.keys(disk)),
-    read: async (name) => step(() => disk[name]),
-    async write(name, text) {
-      for (const part of ['', text.slice(0, 40), text]) step(() => (disk[name] = part));
-    },
-    async move(from, to) {
-      step(() => delete disk[to]);
-      step(() => (disk[to] = disk[from]));
-      step(() => delete disk[from]);
-    },
-  });
-}
+const storageOn = (disk, budget = { steps: Infinity }) =>
+  createSafeStorage(
+    memoryFiles(disk, () => {
+      if (budget.steps-- <= 0) throw new Error('Killed');
+    }),
+  );
 
 test('a kill at any step of a save, and of the recovery after it, leaves a whole notebook', async () => {
   for (let saveSteps = 0, saved = false; !saved; saveSteps++) {

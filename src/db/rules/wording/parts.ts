@@ -1,7 +1,9 @@
-import { tagGroup, type Reading, type Tag, type Term } from './terms';
+import type { Tag } from './lexicon';
+import { tagGroup, type Reading, type Term } from './terms';
 
 export const PARTS = tagGroup('HOSE', 'VALVE', 'DRAIN_VALVE', 'SUPPLY', 'RELIEF', 'TAP', 'DRAIN');
 const REFERRED_TO = { ...PARTS, ...tagGroup('POWER', 'FIXTURE', 'HEATER') };
+const NOUNS = { ...REFERRED_TO, ...tagGroup('WATER', 'COVER') };
 
 /** For a first tag, the tags that may follow it within one name: "cold water inlet valve". */
 const ONE_NAME: Partial<Record<Tag, Partial<Record<Tag, true>>>> = {
@@ -17,7 +19,7 @@ const STARTS_NOUN = new Set(['the', 'a', 'main', 'new', 'old']);
 const SAID_OF_NOUN = tagGroup('SHUT', 'JAM', 'DAMAGE', 'LEAK', 'VALVE', 'WONT', 'PIECE', 'OPEN');
 
 /** "The shut off is stuck" and "the drain off" name parts, though they are spelled like actions. */
-export function isPartSpelledAsAction({ words, terms }: Reading, at: number): boolean {
+function isPartSpelledAsAction({ words, terms }: Reading, at: number): boolean {
   const term = terms[at]!;
   const first = words[term.from];
   if (words[term.from + 1] !== 'off' || (first !== 'shut' && first !== 'drain')) return false;
@@ -39,23 +41,26 @@ export function resolveParts(reading: Reading): Term[] {
   const resolved: Term[] = [];
   let previous: Term | undefined;
   let lastPart: Tag = 'OTHER';
-  reading.terms.forEach((term, at) => {
+  const { terms } = reading;
+  for (let at = 0, count = terms.length; at < count; at++) {
+    const term = terms[at]!;
+    if (previous && term.from < previous.to) continue;
     if ((term.tag === 'SHUT' || term.tag === 'DRAIN') && isPartSpelledAsAction(reading, at)) {
       term.tag = term.tag === 'SHUT' ? 'SUPPLY' : 'DRAIN_VALVE';
       term.to = term.from + 2;
     }
-    if (previous && term.from < previous.to) return;
-    if (previous?.to === term.from && ONE_NAME[previous.tag]?.[term.tag]) {
-      if (previous.tag === 'WATER') previous.tag = lastPart = 'SUPPLY';
-      previous.to = term.to;
-      return;
-    }
-    if (term.tag === 'IT') term.tag = lastPart;
-    else if (REFERRED_TO[term.tag]) {
+    const { tag } = term;
+    if (tag === 'IT') term.tag = lastPart;
+    else if (tag !== 'OTHER' && NOUNS[tag]) {
+      if (previous?.to === term.from && ONE_NAME[previous.tag]?.[tag]) {
+        if (previous.tag === 'WATER') previous.tag = lastPart = 'SUPPLY';
+        previous.to = term.to;
+        continue;
+      }
       // Where a hose goes is not what the note is about.
-      if (previous?.tag !== 'TO' && previous?.tag !== 'IN') lastPart = term.tag;
+      if (REFERRED_TO[tag] && previous?.tag !== 'TO' && previous?.tag !== 'IN') lastPart = tag;
     }
     resolved.push((previous = term));
-  });
+  }
   return resolved;
 }

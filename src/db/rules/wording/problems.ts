@@ -1,5 +1,6 @@
+import type { Tag } from './lexicon';
 import { PARTS } from './parts';
-import { tagGroup, type Tag, type Term } from './terms';
+import { tagGroup, type Term } from './terms';
 import type { WordSpan } from './words';
 
 interface Fault extends WordSpan {
@@ -10,108 +11,135 @@ interface Fault extends WordSpan {
   narrated: boolean;
 }
 
-/** What one clause is about, and the tags in it. */
 interface Clause {
   terms: Term[];
   tags: Partial<Record<Tag, true>>;
+  /** The first part that the clause names, and the latest that the note has named. */
   part: Tag | undefined;
+  lastPart: Tag | undefined;
 }
 
 const FAULTS = tagGroup('LEAK', 'JAM', 'DAMAGE');
 const VALVE_ACTIONS = tagGroup('SHUT', 'OPEN', 'TURN', 'WORK');
+const REFUSALS = tagGroup('WONT', 'CANT', 'NOT');
+const VAGUE_PARTS = tagGroup('VALVE', 'TAP', 'DRAIN');
+const EVENTS = {
+  ...FAULTS,
+  ...PARTS,
+  ...tagGroup('STOP', 'BUT', 'CHECK_FOR', 'MEND', 'ATTEMPT', 'PERSISTS', 'DRY', 'FINE'),
+};
 
-function splitClauses(terms: Term[]): Clause[] {
-  const clauses: Clause[] = [];
-  let clause: Clause | undefined;
-  for (const term of terms) {
-    if (clause?.terms[0]!.clause !== term.clause) {
-      clauses.push((clause = { terms: [], tags: {}, part: undefined }));
-    }
-    clause.terms.push(term);
-    clause.tags[term.tag] = true;
-    if (PARTS[term.tag]) clause.part ??= term.tag;
+function clauseAround(allTerms: Term[], at: number, earlierPart: Tag | undefined): Clause {
+  const { clause: number } = allTerms[at]!;
+  const terms: Term[] = [];
+  const tags: Clause['tags'] = {};
+  let part: Tag | undefined;
+  while (allTerms[at - 1]?.clause === number) at--;
+  for (; allTerms[at]?.clause === number; at++) {
+    const term = allTerms[at]!;
+    terms.push(term);
+    tags[term.tag] = true;
+    if (PARTS[term.tag]) part ??= term.tag;
   }
-  return clauses;
+  return { terms, tags, part, lastPart: part ?? earlierPart };
 }
 
 function maybeSamePart(a: Tag | undefined, b: Tag | undefined): boolean {
   if (!a || !b || a === b) return true;
-  const vague = (part: Tag): boolean => part === 'VALVE' || part === 'TAP' || part === 'DRAIN';
-  return a !== 'HOSE' && b !== 'HOSE' && (vague(a) || vague(b));
+  return a !== 'HOSE' && b !== 'HOSE' && Boolean(VAGUE_PARTS[a] || VAGUE_PARTS[b]);
 }
 
 /** "Valve won't close" is a fault; "couldn't turn the power off" is not. */
-function refusesToWork({ terms, tags }: Clause, at: number, part: Tag | undefined): boolean {
-  const { tag, negated } = terms[at]!;
-  if (!VALVE_ACTIONS[tag] || negated !== 'directly' || !part || part === 'HOSE') return false;
-  if (tags.POWER || tags.FIXTURE) return false;
-  if (tags.WONT) return true;
-  return tags.CANT ? tag === 'WORK' || (tag === 'TURN' && !tags.OFF) : tag === 'WORK';
+function refusesToWork({ tags, lastPart }: Clause, { tag }: Term): boolean {
+  if (!lastPart || lastPart === 'HOSE' || tags.POWER || tags.FIXTURE) return false;
+  return Boolean(tags.WONT || tag === 'WORK' || (tags.CANT && tag === 'TURN' && !tags.OFF));
+}
+
+function isAboutTheHeater({ terms, tags, part, lastPart }: Clause, { tag }: Term): boolean {
+  if (part) return true;
+  if (tags.FIXTURE) return false;
+  // Words such as "stuck" and "split" have many uses, so they need a part close at hand.
+  return tag !== 'DAMAGE' || Boolean(tags.PIECE || tags.STILL || (lastPart && terms.length <= 3));
+}
+
+/** `mended` says that the clause told of a repair before it came to the fault: "fixed the leak". */
+function faultAt(clause: Clause, term: Term, words: string[], mended: boolean): Fault | null {
+  const { terms, tags, part } = clause;
+  const { tag, mood } = term;
+  const answeredNo = terms.at(-2) === term && terms.at(-1)!.tag === 'NO';
+  if (mood === 'unsure' || answeredNo || !isAboutTheHeater(clause, term)) return null;
+  const current = mood === 'fact' || (mood === 'to-do' && tags.MEND === true);
+  const opening = FAULTS[tag] ? term : terms.find((other) => REFUSALS[other.tag]);
+  return {
+    from: (opening ?? term).from,
+    to: term.to,
+    kind: tag,
+    part,
+    open: tags.STILL === true || (current && !mended && !tags.BRIEFLY),
+    narrated: Boolean(tags.WAS || tags.REPORTED) || words[term.from]!.endsWith('ed'),
+  };
+}
+
+function isRepairMade({ tags }: Clause, { negated, mood, form }: Term): boolean {
+  if (negated !== 'no' || mood === 'to-do' || mood === 'unsure') return false;
+  return form !== 'bare' || tags.DID === true;
+}
+
+/** Whether a term such as "dry" or "no leaks" puts an earlier fault to rest. */
+function settles({ tags }: Clause, { tag, negated, mood }: Term, fault: Fault): boolean {
+  if (FAULTS[tag]) return fault.kind === tag || fault.narrated;
+  if (negated !== 'no' || mood !== 'fact') return false;
+  if (tag === 'DRY') return fault.kind === 'LEAK' || fault.narrated;
+  return tags.NOW === true || (fault.narrated && fault.kind !== 'LEAK');
+}
+
+/** Applies a later term of the note to the faults before it. Returns true for a repair. */
+function followUp(faults: Fault[], clause: Clause, term: Term): boolean {
+  const { tags, part } = clause;
+  const { tag } = term;
+  if (tag === 'PERSISTS' || (tag === 'MEND' && term.negated !== 'no' && !tags.FIXTURE)) {
+    const last = faults.at(-1);
+    if (last) last.open = true;
+    return false;
+  }
+  const repair = tag === 'MEND' || tag === 'ATTEMPT';
+  if (repair && !isRepairMade(clause, term)) return false;
+  for (const fault of faults) {
+    if (!fault.open || !maybeSamePart(fault.part, part)) continue;
+    if (repair ? !tags.FIXTURE : settles(clause, term, fault)) fault.open = false;
+  }
+  return repair;
 }
 
 /** The words of a fault that the note leaves unresolved, if there is one. */
-export function findOpenProblem(allTerms: Term[], words: string[]): WordSpan | null {
+export function findOpenProblem(terms: Term[], words: string[]): WordSpan | null {
   const faults: Fault[] = [];
+  let clause: Clause | undefined;
   let lastPart: Tag | undefined;
-  let checkingFor = false;
+  let mendedIn = -1;
+  // In "checked for leaks, drips and cracks" none of the three is a finding.
+  let checkingIn = -1;
 
-  for (const clause of splitClauses(allTerms)) {
-    const { terms, tags, part } = clause;
-    lastPart = part ?? lastPart;
-    if (tags.STOP || tags.BUT || part) checkingFor = false;
-    const close = (applies: (fault: Fault) => boolean): void => {
-      for (const fault of faults) {
-        if (maybeSamePart(fault.part, part) && applies(fault)) fault.open = false;
-      }
-    };
-    let mended = false;
+  for (let at = 0, count = terms.length; at < count; at++) {
+    const term = terms[at]!;
+    const { tag, negated } = term;
+    if (tag === 'OTHER' || !(EVENTS[tag] || (negated === 'directly' && VALVE_ACTIONS[tag])))
+      continue;
+    if (tag === 'STOP' || tag === 'BUT' || PARTS[tag]) {
+      if (term.clause > checkingIn) checkingIn = -1;
+      if (PARTS[tag]) lastPart = tag;
+      continue;
+    }
+    if (clause?.terms[0]!.clause !== term.clause) clause = clauseAround(terms, at, lastPart);
 
-    terms.forEach((term, at) => {
-      const { tag, mood } = term;
-      const affirmed = term.negated === 'no';
-      if (tag === 'CHECK_FOR') checkingFor ||= tags.CHECK === true || term.to - term.from > 1;
-
-      if (FAULTS[tag] || refusesToWork(clause, at, lastPart)) {
-        if (FAULTS[tag] && !affirmed)
-          return close(({ kind, narrated }) => kind === tag || narrated);
-        if (checkingFor || mood === 'unsure' || (tags.FIXTURE && !part)) return;
-        if (tag === 'DAMAGE' && !part && !tags.PIECE && (terms.length > 3 || !lastPart)) return;
-        const next = terms[at + 1];
-        if (next?.tag === 'NO' && at + 2 === terms.length) return;
-        const current = tags.STILL === true || mood === 'fact' || (mood === 'to-do' && !!tags.MEND);
-        faults.push({
-          from: FAULTS[tag]
-            ? term.from
-            : (terms.find((t) => t.tag === 'WONT' || t.tag === 'CANT' || t.tag === 'NOT') ?? term)
-                .from,
-          to: term.to,
-          kind: tag,
-          part,
-          open: current && (tags.STILL === true || (!mended && !tags.BRIEFLY)),
-          narrated: !!(tags.WAS || tags.REPORTED) || words[term.from]!.endsWith('ed'),
-        });
-      } else if (tag === 'MEND' || tag === 'ATTEMPT') {
-        if (!affirmed && tag === 'MEND') {
-          const last = faults.at(-1);
-          if (last && !tags.FIXTURE) last.open = true;
-        } else if (
-          affirmed &&
-          mood !== 'to-do' &&
-          mood !== 'unsure' &&
-          (term.form !== 'bare' || tags.DID)
-        ) {
-          mended = true;
-          if (!tags.FIXTURE) close(() => true);
-        }
-      } else if (tag === 'PERSISTS') {
-        const last = faults.at(-1);
-        if (last) last.open = true;
-      } else if (affirmed && mood === 'fact') {
-        if (tag === 'DRY') close(({ kind, narrated }) => kind === 'LEAK' || narrated);
-        if (tag === 'FINE')
-          close(({ kind, narrated }) => tags.NOW === true || (narrated && kind !== 'LEAK'));
-      }
-    });
+    if (tag === 'CHECK_FOR') {
+      if (clause.tags.CHECK || term.to - term.from > 1) checkingIn = term.clause;
+    } else if (FAULTS[tag] ? negated === 'no' : VALVE_ACTIONS[tag]) {
+      const lookedFor = checkingIn === term.clause || (checkingIn >= 0 && !clause.part);
+      if (lookedFor || !(FAULTS[tag] || refusesToWork(clause, term))) continue;
+      const fault = faultAt(clause, term, words, mendedIn === term.clause);
+      if (fault) faults.push(fault);
+    } else if (followUp(faults, clause, term)) mendedIn = term.clause;
   }
   return faults.find(({ open }) => open) ?? null;
 }

@@ -1,29 +1,41 @@
 import once from 'lodash/once';
 import type { ClarityLevel } from '../../heater';
+import { buildLexicon, type Tag } from './lexicon';
 import { markScopes } from './scopes';
-import { buildLexicon, readTerms, type Tag } from './terms';
+import { readTerms, tagGroup } from './terms';
 import { CLARITY_NOTE } from './vocabulary/clarity-note';
 
 const lexicon = once(() => buildLexicon(CLARITY_NOTE));
 
+const LEVELS = tagGroup('CLEAR', 'CLOUDY', 'GRITTY', 'GRIT');
+
 /** The tags that the note affirms of this flush. */
 function affirmedTags(note: string): Partial<Record<Tag, true>> {
-  const { terms } = readTerms(note, lexicon());
+  const { terms, words } = readTerms(note, lexicon());
   markScopes(terms);
-  const seen: Partial<Record<Tag, true>> = {};
+  let seen: Partial<Record<Tag, true>> = {};
   let hearsay = false;
+  let turnsToToday = false;
   let few = -1;
-  for (let at = 0; at < terms.length; at++) {
-    const { tag, mood, negated, clause } = terms[at]!;
+  for (let at = 0, count = terms.length; at < count; at++) {
+    const term = terms[at]!;
+    const { tag } = term;
     if (tag === 'OTHER') continue;
-    if (tag === 'REPORTED') hearsay = true;
-    else if (tag === 'STOP' || tag === 'BUT' || tag === 'COMMA' || tag === 'NOW') hearsay = false;
-    if (hearsay || mood !== 'fact' || negated !== 'no' || terms[at + 1]?.tag === 'FREE') continue;
-    if (tag === 'FEW') few = clause;
-    if (tag === 'NEARLY' && terms[at + 1]?.tag !== 'CLEAR' && terms[at - 1]?.tag !== 'CLEAR')
+    if (tag === 'STOP' || tag === 'BUT' || tag === 'COMMA' || tag === 'NOW') {
+      hearsay = false;
+      // "Now" does not count, as it may mean later in the same flush.
+      turnsToToday ||= tag === 'NOW' && terms[at - 1]?.tag === 'STOP' && words[term.from] !== 'now';
       continue;
-    if (terms[at - 1]?.tag === 'LESS') seen.TINGE = true;
-    else seen[tag === 'GRIT' && few === clause ? 'TINGE' : tag] = true;
+    }
+    hearsay ||= tag === 'REPORTED';
+    if (hearsay || term.mood !== 'fact' || term.negated !== 'no') continue;
+    const before = terms[at - 1]?.tag;
+    const after = terms[at + 1]?.tag;
+    if (after === 'FREE' || (tag === 'NEARLY' && after !== 'CLEAR' && before !== 'CLEAR')) continue;
+    // After "Oct: clear. Today: cloudy", only today counts.
+    if (turnsToToday && LEVELS[tag]) [seen, turnsToToday] = [{}, false];
+    if (tag === 'FEW') few = term.clause;
+    seen[before === 'LESS' || (tag === 'GRIT' && few === term.clause) ? 'TINGE' : tag] = true;
   }
   return seen;
 }

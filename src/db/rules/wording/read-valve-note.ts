@@ -1,20 +1,27 @@
 import once from 'lodash/once';
 import { setOf } from './entries';
+import { joinLabels } from './labels';
+import { buildLexicon } from './lexicon';
+import { mentionsValveOrHose } from './mentions';
 import { resolveParts } from './parts';
 import { findOpenProblem } from './problems';
 import { markScopes } from './scopes';
 import { readSteps, type Steps } from './steps';
-import { buildLexicon, readTerms, type Term } from './terms';
+import { readTerms, type Reading, type Term } from './terms';
 import { ON_THE_HEATER, OTHER_NAMES, VALVE_NOTE } from './vocabulary/valve-note';
 import type { WordSpan } from './words';
 
-export interface ValveNoteReading {
-  steps: Steps;
-  openProblem: WordSpan | null;
+interface StandIns {
   otherName: WordSpan | null;
   slip: (WordSpan & { meant: string }) | null;
 }
 
+interface ValveNoteReading extends StandIns {
+  steps: Steps;
+  openProblem: WordSpan | null;
+}
+
+const NONE: StandIns = { otherName: null, slip: null };
 const lexicon = once(() => buildLexicon(VALVE_NOTE));
 const OTHER_NAME_SET = setOf(`${OTHER_NAMES}, shut|drain off`);
 const ON_THE_HEATER_SET = setOf(ON_THE_HEATER);
@@ -34,17 +41,24 @@ function findOtherName(terms: Term[], words: string[]): WordSpan | null {
   return null;
 }
 
-/** `namesPart` says that the note has the word valve or hose, so no stand-in is looked for. */
-export function readValveNote(note: string, namesPart: boolean): ValveNoteReading {
-  const reading = readTerms(note, lexicon());
-  const { words, slips } = reading;
-  const terms = resolveParts(reading);
-  markScopes(terms);
-  const slip = namesPart ? undefined : slips.find((at) => /^(valve|hose)/.test(words[at]!));
+/** What stands in for the word valve or hose in a note that has neither. */
+function findStandIns({ words, entries }: Reading, terms: Term[]): StandIns {
+  const meant = words.map((word, at) => entries[at]?.word ?? word);
+  const slip = meant.findIndex((word, at) => word !== words[at] && /^(valve|hose)/.test(word));
   return {
-    steps: readSteps(terms),
-    openProblem: findOpenProblem(terms, words),
-    otherName: namesPart ? null : findOtherName(terms, words),
-    slip: slip === undefined ? null : { from: slip, to: slip + 1, meant: words[slip]! },
+    otherName: findOtherName(terms, meant),
+    slip: slip < 0 ? null : { from: slip, to: slip + 1, meant: meant[slip]! },
   };
+}
+
+/** `hasFollowUp` spares looking for a fault, as it would call for nothing more. */
+export function readValveNote(note: string, hasFollowUp: boolean): ValveNoteReading {
+  const reading = readTerms(note, lexicon());
+  const { words } = reading;
+  const terms = resolveParts(reading);
+  joinLabels(terms, words);
+  markScopes(terms);
+  const { otherName, slip } = mentionsValveOrHose(note) ? NONE : findStandIns(reading, terms);
+  const openProblem = hasFollowUp ? null : findOpenProblem(terms, words);
+  return { steps: readSteps(terms), openProblem, otherName, slip };
 }

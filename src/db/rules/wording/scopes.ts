@@ -1,11 +1,12 @@
-import { tagGroup, type Tag, type Term } from './terms';
+import type { Tag } from './lexicon';
+import { tagGroup, type Term } from './terms';
 
-type Role = 'sentence' | 'contrast' | 'list' | 'clause' | 'negation' | 'mood';
+type Role = 'sentence' | 'list' | 'clause' | 'negation' | 'mood';
 
 const ROLES: Partial<Record<Tag, Role>> = {
   STOP: 'sentence',
   QUESTION: 'sentence',
-  BUT: 'contrast',
+  BUT: 'sentence',
   COMMA: 'list',
   AND: 'list',
   THEN: 'list',
@@ -21,7 +22,6 @@ const ROLES: Partial<Record<Tag, Role>> = {
   UNSURE: 'mood',
   PAST: 'mood',
   NOW: 'mood',
-  DID: 'mood',
 };
 
 /** What a negation is about: it reaches this far and no further, unless a list goes on. */
@@ -31,10 +31,20 @@ const ENDS_NEGATION = tagGroup(
   ...(['CLEAR', 'CLOUDY', 'GRITTY', 'GRIT', 'TINGE', 'CHANGED', 'LOW_SETTING'] as const),
 );
 const LISTED = tagGroup('LEAK', 'JAM', 'DAMAGE', 'CLOUDY', 'GRITTY', 'GRIT', 'TINGE');
+const LONGEST_LIST = 8;
+
+/** What holds at a point in the note. */
+interface Scope extends Pick<Term, 'clause' | 'negated' | 'mood'> {
+  clauseStart: number;
+  /** The clause's latest negation, which an "or" takes up again. */
+  lastNegated: Term['negated'];
+  /** The mood was set by the sentence's opening words, so a comma does not end it. */
+  lastsTheSentence: boolean;
+}
 
 /** In "no rust, grit or flakes" the negation runs over the commas, as far as the "or". */
-function continuesList(terms: Term[], at: number): boolean {
-  for (let ahead = at + 1; ahead < Math.min(at + 8, terms.length); ahead++) {
+function listsUpToOr(terms: Term[], at: number): boolean {
+  for (let ahead = at + 1; ahead < Math.min(at + LONGEST_LIST, terms.length); ahead++) {
     const { tag } = terms[ahead]!;
     if (tag === 'OR') return true;
     if (!LISTED[tag] && tag !== 'COMMA' && tag !== 'OTHER') return false;
@@ -42,73 +52,84 @@ function continuesList(terms: Term[], at: number): boolean {
   return false;
 }
 
-function markBack(terms: Term[], from: number, to: number, mood: Term['mood']): void {
-  for (let at = from; at < to; at++) terms[at]!.mood = mood;
+function markClauseSoFar(terms: Term[], at: number, scope: Scope, mood: Term['mood']): void {
+  for (let before = scope.clauseStart; before < at; before++) terms[before]!.mood = mood;
+}
+
+function changeMood(terms: Term[], at: number, scope: Scope): void {
+  const { tag, from, to } = terms[at]!;
+  const opensClause = at - scope.clauseStart < 2;
+  if (tag === 'NOW') {
+    if (scope.mood !== 'past') return;
+    // In "clear last year, sandy now", the word that is about today comes first.
+    const datedHere = terms.slice(scope.clauseStart, at).some((term) => term.tag === 'PAST');
+    scope.mood = 'fact';
+    if (!datedHere) markClauseSoFar(terms, at, scope, 'fact');
+  } else if (tag === 'PAST') {
+    markClauseSoFar(terms, at, scope, (scope.mood = 'past'));
+    scope.lastsTheSentence = opensClause && terms[at - 1]?.tag !== 'OTHER';
+  } else if (tag === 'IF' || tag === 'UNSURE') {
+    // "Will shut the gas next time" is a resolve, not a step left over from this flush.
+    if (to - from > 1 && scope.mood === 'to-do') markClauseSoFar(terms, at, scope, 'unsure');
+    scope.mood = 'unsure';
+    scope.lastsTheSentence = opensClause;
+  } else if (scope.mood === 'fact') {
+    scope.mood = 'to-do';
+    if (tag === 'STILL_TO_DO') markClauseSoFar(terms, at, scope, 'to-do');
+    scope.lastsTheSentence = tag === 'TO_DO_LIST';
+  }
+}
+
+function endClause(terms: Term[], at: number, scope: Scope, role: Role): void {
+  const { tag } = terms[at]!;
+  const next = terms[at + 1];
+  if (tag === 'QUESTION') markClauseSoFar(terms, at, scope, 'unsure');
+
+  // "Couldn't get to it and shut it off": a verb with no tense of its own may share the denial.
+  const staysNegated =
+    tag === 'AND'
+      ? scope.negated !== 'no' && next !== undefined && next.form !== 'inflected'
+      : tag === 'COMMA' && scope.lastNegated !== 'no' && listsUpToOr(terms, at);
+  scope.negated = scope.lastNegated = staysNegated ? 'loosely' : 'no';
+
+  if (scope.mood !== 'fact') {
+    const listGoesOn =
+      scope.mood === 'to-do'
+        ? role === 'list' && next && (next.form !== 'inflected' || ROLES[next.tag] === 'list')
+        : tag === 'AND';
+    if (role === 'sentence' || !(scope.lastsTheSentence || listGoesOn)) scope.mood = 'fact';
+  }
+  if (scope.mood === 'fact') scope.lastsTheSentence = false;
+  scope.clause++;
+  scope.clauseStart = at + 1;
 }
 
 /** Gives each term its clause, and says whether it is negated and whether it states a fact. */
 export function markScopes(terms: Term[]): void {
-  let clause = 0;
-  let clauseStart = 0;
-  let negated: Term['negated'] = 'no';
-  let lastNegated: Term['negated'] = 'no';
-  let mood: Term['mood'] = 'fact';
-  let lastsTheSentence = false;
-
-  for (let at = 0; at < terms.length; at++) {
+  const scope: Scope = {
+    clause: 0,
+    clauseStart: 0,
+    negated: 'no',
+    lastNegated: 'no',
+    mood: 'fact',
+    lastsTheSentence: false,
+  };
+  for (let at = 0, count = terms.length; at < count; at++) {
     const term = terms[at]!;
     const { tag } = term;
-    const role = ROLES[tag];
-
+    const role = tag === 'OTHER' ? undefined : ROLES[tag];
     if (role === undefined) {
-      if (tag === 'OR') negated = lastNegated;
-      term.negated = negated;
-      term.mood = mood;
-      term.clause = clause;
-      if (negated === 'no') continue;
-      if (ENDS_NEGATION[tag])
-        negated = LISTED[tag] && LISTED[terms[at + 1]?.tag ?? tag] ? negated : 'no';
-      else if (tag === 'OTHER') negated = 'loosely';
-      continue;
-    }
-
-    if (role === 'negation') {
-      negated = lastNegated = 'directly';
-    } else if (role === 'mood') {
-      const opensClause = at - clauseStart < 2;
-      if (tag === 'NOW' || tag === 'DID') {
-        if (mood === 'past' && tag === 'NOW') mood = 'fact';
-      } else if (tag === 'PAST') {
-        markBack(terms, clauseStart, at, (mood = 'past'));
-        lastsTheSentence = opensClause && terms[at - 1]?.tag !== 'OTHER';
-      } else if (tag === 'IF' || tag === 'UNSURE') {
-        if (term.to - term.from > 1 && mood === 'to-do') markBack(terms, clauseStart, at, 'unsure');
-        mood = 'unsure';
-        lastsTheSentence = opensClause;
-      } else if (mood === 'fact') {
-        mood = 'to-do';
-        if (tag === 'STILL_TO_DO') markBack(terms, clauseStart, at, mood);
-        lastsTheSentence = tag === 'TO_DO_LIST';
+      if (tag === 'OR') scope.negated = scope.lastNegated;
+      if (scope.negated !== 'no') {
+        term.negated = scope.negated;
+        const listGoesOn = LISTED[tag] && LISTED[terms[at + 1]?.tag ?? tag];
+        if (ENDS_NEGATION[tag] && !listGoesOn) scope.negated = 'no';
+        else if (tag === 'OTHER') scope.negated = 'loosely';
       }
-    } else {
-      if (tag === 'QUESTION') markBack(terms, clauseStart, at, 'unsure');
-      const next = terms[at + 1];
-      const staysNegated: boolean =
-        tag === 'COMMA' && lastNegated !== 'no' && continuesList(terms, at);
-      negated = lastNegated = staysNegated ? 'loosely' : 'no';
-      const carriesOn =
-        role === 'list' &&
-        (mood === 'to-do'
-          ? next !== undefined && (next.form !== 'inflected' || ROLES[next.tag] === 'list')
-          : tag === 'AND');
-      if (role === 'sentence' || role === 'contrast' || !(lastsTheSentence || carriesOn)) {
-        mood = 'fact';
-        lastsTheSentence = false;
-      }
-      clause++;
-      clauseStart = at + 1;
-    }
-    term.clause = clause;
-    term.mood = mood;
+    } else if (role === 'negation') scope.negated = scope.lastNegated = 'directly';
+    else if (role === 'mood') changeMood(terms, at, scope);
+    else endClause(terms, at, scope, role);
+    term.clause = scope.clause;
+    term.mood = scope.mood;
   }
 }

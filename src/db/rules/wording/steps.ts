@@ -1,5 +1,5 @@
 import { CHECKLIST_ITEMS, type ChecklistItem } from '../../heater';
-import { compile, spell } from './patterns';
+import { compile, spell, symbolOf } from './patterns';
 import { tagGroup, type Term } from './terms';
 import { STEP_PATTERNS } from './vocabulary/step-patterns';
 
@@ -10,9 +10,9 @@ const RULES = CHECKLIST_ITEMS.map((item) => {
   const { subjects, done, notDone } = STEP_PATTERNS[item];
   return {
     item,
-    subject: compile([`[${subjects}]`]),
-    done: compile(done, 'g'),
-    notDone: compile(notDone, 'g'),
+    subjects: subjects.split(' ').map(symbolOf),
+    done: compile(done),
+    notDone: compile(notDone),
   };
 });
 
@@ -34,7 +34,7 @@ function isDeniedAfter(terms: Term[], end: number): boolean {
 /** A bare verb, or one such as "run" in a list of bare verbs, may be a plan and not a record. */
 function readsAsOrder(terms: Term[], verb: number): boolean {
   const { form, tag, clause } = terms[verb]!;
-  if (form === 'inflected' || tag === 'COVER') return false;
+  if (form === 'inflected' || tag === 'COVER' || tag === 'SUPPLY') return false;
   for (let at = verb - 1; terms[at]?.clause === clause; at--) {
     if (terms[at]!.tag === 'DID' || terms[at]!.tag === 'WAS') return false;
   }
@@ -49,14 +49,17 @@ function readsAsOrder(terms: Term[], verb: number): boolean {
 }
 
 function stateOf(terms: Term[], start: number, end: number): StepState | null {
-  const statement = terms.slice(start, end);
-  if (statement.some(({ mood }) => mood === 'past')) return null;
-  if (isDeniedAfter(terms, end)) return 'notDone';
-  if (statement.some(({ mood }) => mood === 'unsure')) return null;
-  if (statement.some(({ negated }) => negated === 'loosely')) return null;
-  if (statement.some(({ negated, mood }) => negated === 'directly' || mood === 'to-do')) {
-    return 'notDone';
+  let unclear = false;
+  let denied = false;
+  for (let at = start; at < Math.min(end, terms.length); at++) {
+    const { mood, negated } = terms[at]!;
+    if (mood === 'past') return null;
+    unclear ||= mood === 'unsure' || negated === 'loosely';
+    denied ||= mood === 'to-do' || negated === 'directly';
   }
+  if (isDeniedAfter(terms, end)) return 'notDone';
+  if (unclear) return null;
+  if (denied) return 'notDone';
   const verb = terms[start - 1]?.form === 'bare' ? start - 1 : start;
   return readsAsOrder(terms, verb) ? null : 'done';
 }
@@ -65,19 +68,18 @@ function stateOf(terms: Term[], start: number, end: number): StepState | null {
 export function readSteps(terms: Term[]): Steps {
   const spelled = spell(terms);
   const steps: Steps = {};
-  for (const { item, subject, done, notDone } of RULES) {
-    if (!subject.test(spelled)) continue;
-    const states = new Set<StepState | null>();
+  for (const { item, subjects, done, notDone } of RULES) {
+    if (!subjects.some((symbol) => spelled.includes(symbol))) continue;
+    const said = { done: false, notDone: false };
     for (let match; (match = done.exec(spelled));) {
-      states.add(stateOf(terms, match.index, done.lastIndex));
+      const state = stateOf(terms, match.index, done.lastIndex);
+      if (state) said[state] = true;
     }
     for (let match; (match = notDone.exec(spelled));) {
       const { mood, negated } = terms[match.index]!;
-      if (mood === 'fact' && negated === 'no') states.add('notDone');
+      if (mood === 'fact' && negated === 'no') said.notDone = true;
     }
-    if (states.has('done') !== states.has('notDone')) {
-      steps[item] = states.has('done') ? 'done' : 'notDone';
-    }
+    if (said.done !== said.notDone) steps[item] = said.done ? 'done' : 'notDone';
   }
   return steps;
 }

@@ -16,6 +16,9 @@ export interface StepPatterns {
 export const WITHIN_STATEMENT =
   '[OTHER WAS STILL NOT CANT WONT TO_DO NOW GET TURN PIECE UNSURE LEFT]{0,4}';
 
+/** No pattern starts with one of these, which spares trying them all at most places in a note. */
+export const NEVER_FIRST = 'OTHER STOP COMMA AND WAS';
+
 const SWITCHED = '[POWER SUPPLY WATER HEATER]';
 const AND_ANOTHER = `(?: [AND OR] OTHER? ${SWITCHED} )`;
 
@@ -32,7 +35,7 @@ function leftOn(subject: string): string[] {
   return [
     `LEFT OTHER? ${subject} ${AND_ANOTHER}? [ON OPEN LIVE ROUTE]`,
     `LEFT ${SWITCHED} AND ${subject} [ON OPEN]`,
-    `${subject} ${AND_ANOTHER}? WAS? [STILL LEFT] WAS? [ON OPEN LIVE ROUTE]`,
+    `${subject} ${AND_ANOTHER}? WAS? [STILL LEFT] WAS? (?: [ON OPEN LIVE] | ROUTE (?! [DOWN OUT TO] ) )`,
   ];
 }
 
@@ -44,11 +47,13 @@ export const STEP_PATTERNS: Record<ChecklistItem, StepPatterns> = {
       'HEATER ~ [OFF SHUT] (?! [SUPPLY WATER VALVE DRAIN_VALVE DRAIN] )',
       '(?<! [TO ON IN] ) SHUT HEATER (?! [SUPPLY WATER VALVE DRAIN_VALVE DRAIN] )',
       '[POWER HEATER TURN LAY] [OTHER POWER HEATER FIXTURE]{0,3} ~ DOWN? [TO ON IN] [LOW_SETTING PILOT]',
-      '[POWER HEATER] ~ LOW_SETTING',
+      '[POWER HEATER] ~ (?: AROUND TO )? LOW_SETTING',
+      'POWER WAS? PILOT (?= [STOP COMMA AND] )',
       '(?: ^ | (?<= [STOP COMMA AND] ) ) [ON IN TO]? LOW_SETTING',
-      'UNPLUG (?! OTHER? [FIXTURE VALVE DRAIN_VALVE DRAIN HOSE] ) (?: HEATER | POWER | (?= [STOP COMMA AND IN] ) )',
-      '[PULL TURN] POWER (?= [STOP COMMA AND THEN SO] )',
+      'UNPLUG (?! OTHER? [FIXTURE VALVE DRAIN_VALVE DRAIN HOSE] ) (?: HEATER | POWER | OTHER? (?= [STOP COMMA AND IN] ) )',
+      '[PULL TURN] POWER (?= [STOP COMMA AND THEN SO CHECK_FOR] )',
       'POWER ~ PULL',
+      'POWER CHECK OFF',
       'PILOT OFF',
       'POWER ~ TO OFF',
     ],
@@ -69,14 +74,16 @@ export const STEP_PATTERNS: Record<ChecklistItem, StepPatterns> = {
       'HOSE ~ [LIVE LAY]? DOWN? [TO OUT DOWN IN] [OTHER TO OUT OFF FIXTURE AREA]{0,3} [PLACE DRAIN]',
       'HOSE ~ [OUT] [OTHER]? [FIXTURE]',
       'HOSE PLACE',
-      'HOSE [WAS STILL NOT NOW TO_DO]{0,2} ON (?= [STOP COMMA AND BUT SO THEN DRAIN_VALVE VALVE] )',
+      'HOSE [WAS STILL NOT NOW TO_DO]{0,2} ON (?= [STOP COMMA AND BUT SO THEN DRAIN_VALVE VALVE DRAIN] )',
+      'HOSE WAS? DOWN (?= COMMA OTHER? HEATER? PIECE? TO | STOP )',
       '[LAY GET] OTHER? HOSE [ON]',
     ],
     notDone: [
       'NO HOSE (?= [STOP COMMA AND BUT SO USE NOW ATTACH ON] )',
       'NOT [USE] HOSE',
       'NOT HOSE (?= [STOP COMMA AND BUT SO] )',
-      'HOSE WAS? (?: UNCHECKED | NOT USE )',
+      'HOSE WAS? (?: UNCHECKED | NOT USE | NO (?= [STOP COMMA] ) )',
+      'HOSE WAS? STILL [IN ON] FIXTURE',
     ],
   },
   valveChecked: {

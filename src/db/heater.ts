@@ -78,6 +78,9 @@ export const TEXT_FIELDS = keysOf(TEXT_LIMITS);
 /** A heater cannot be Filed while one of these is empty. */
 export const NEEDED_TO_FILE = ['label', 'clarityNote', 'valveHoseAction'] as const;
 
+export const isNeededToFile = (field: Field): boolean =>
+  NEEDED_TO_FILE.some((needed) => needed === field);
+
 export function newHeater(id: string, now: string): Heater {
   return {
     id,
@@ -141,7 +144,7 @@ export function textError(field: TextField, typed: string, status: Status): Text
   if (tooLong) return { cause: 'too-long', message: tooLong };
   if (!isBlank(typed)) return null;
   if (field === 'label') return { cause: 'no-label', message: 'Enter a label for this heater.' };
-  return status === 'filed' && NEEDED_TO_FILE.some((needed) => needed === field)
+  return status === 'filed' && isNeededToFile(field)
     ? { cause: 'needed-while-filed', message: 'A filed record needs this note.' }
     : null;
 }

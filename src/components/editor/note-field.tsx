@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { FIELD_NAMES, textError, type TextField } from '@/db/heater';
+import { FIELD_NAMES, isNeededToFile, textError, type TextField } from '@/db/heater';
 import { gapId } from '@/db/rules/gap-findings';
 import { changeHeater, typeText } from '@/db/store/editor-actions';
 import { fieldFocused, fieldLeft, focusRequested, typingPaused } from '@/db/store/editor-slice';
@@ -16,11 +16,10 @@ import { selectRemark } from './remarks';
 
 const PAUSE_MS = 900;
 
-const ASIDES: Partial<Record<TextField, string>> = {
-  label: 'Required',
-  clarityNote: 'Needed to file',
-  valveHoseAction: 'Needed to file',
-};
+function asideFor(field: TextField): string | undefined {
+  if (field === 'label') return 'Required';
+  return isNeededToFile(field) ? 'Needed to file' : undefined;
+}
 
 interface Props {
   id: string;
@@ -58,7 +57,7 @@ export function NoteField({ id, field, next }: Props): ReactElement {
       <Field
         ref={input}
         label={FIELD_NAMES[field]}
-        aside={ASIDES[field]}
+        aside={asideFor(field)}
         value={text}
         error={error?.message}
         note={remark}

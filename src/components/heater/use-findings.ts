@@ -1,6 +1,6 @@
 import type { Heater } from '@/db/heater';
 import type { Finding } from '@/db/rules/finding';
-import { gapFindingsOf, hintFindingsOf } from '@/db/store/derived';
+import { findingsOf } from '@/db/store/derived';
 import { useAppSelector } from '@/db/store/hooks';
 
 /** Gaps follow every keystroke; hints wait for a pause, so that none appears in mid-word. */
@@ -8,5 +8,5 @@ export function useFindings(heater: Heater): Finding[] {
   const atLastPause = useAppSelector(({ editor }) =>
     editor?.id === heater.id ? editor.atLastPause : null,
   );
-  return [...gapFindingsOf(heater), ...hintFindingsOf(atLastPause ?? heater)];
+  return findingsOf(heater, atLastPause ?? heater);
 }

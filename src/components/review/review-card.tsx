@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Field, Heater } from '@/db/heater';
+import type { Finding } from '@/db/rules/finding';
 import { filingRefusal, nameGaps, type GapField } from '@/db/rules/gaps';
 import { explainReadiness, FULL_READINESS } from '@/db/rules/readiness';
-import { assessed, gapFindingsOf, hintFindingsOf } from '@/db/store/derived';
+import { assessed, findingsOf } from '@/db/store/derived';
 import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
 import { selectHeater } from '@/db/store/selectors';
 import { fileHeaters } from '@/db/store/undoable-actions';
@@ -37,11 +38,10 @@ export const ReviewCard = memo(function ReviewCard({ listed, only, onGoTo }: Pro
   const { score, readiness, gaps } = assessed(heater).assessment;
 
   // A finding that was listed keeps its place once mended; a new one goes at the end.
-  const standing = useFindings(heater).filter(({ field }) => !only || field === only);
+  const isShown = ({ field }: Finding): boolean => !only || field === only;
+  const standing = useFindings(heater).filter(isShown);
   const findings = new Map(
-    [...gapFindingsOf(listed), ...hintFindingsOf(listed), ...standing]
-      .filter(({ field }) => !only || field === only)
-      .map((finding) => [finding.id, finding]),
+    [...findingsOf(listed).filter(isShown), ...standing].map((finding) => [finding.id, finding]),
   );
   const filed = heater.status === 'filed';
   const note = filingNote(heater);

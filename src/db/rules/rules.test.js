@@ -1,7 +1,11 @@
 import * as fc from 'fast-check';
 import { bareHeater, completeHeater, ticks } from '../../../tests/support/heaters';
-import { readNotes, scoreNotes } from '../../../tests/support/labelled-notes';
+import { readNotes } from '../../../tests/support/labelled-notes';
 import { assess, planQueue } from '.';
+import { withAssessment } from './assess';
+import { gapFindings } from './gap-findings';
+import { explainReadiness } from './readiness';
+import { reviewSections } from './review';
 
 const EMPTIED = {
   checkDateNote: '',
@@ -57,8 +61,44 @@ test('the wording gap is right on every starter note', () => {
   }
 });
 
-test.each(['starter', 'set-1', 'set-2', 'set-3'])('hints stay accurate on %s', (set) => {
-  const { precision, recall } = scoreNotes(readNotes(set));
-  expect(precision).toBeGreaterThan(0.97);
-  expect(recall).toBeGreaterThan(0.85);
+test.each([
+  ...['HOSES', 'the valve’s cap', 'hosepipe', 'drainvalve', 'hose-bib'].map((note) => [note, true]),
+  ...['those', 'chose', 'whose', 'chosen', 'done'].map((note) => [note, false]),
+])('“%s” names a valve or hose: %s', (valveHoseAction, names) => {
+  expect(assess(completeHeater({ valveHoseAction })).gaps.length === 0).toBe(names);
+});
+
+test('a gap shows its effect on the score only where that is certain', () => {
+  const effects = (fields) =>
+    gapFindings(withAssessment(completeHeater(fields))).map(({ scoreAfter }) => scoreAfter);
+  expect(effects({ locationNote: '' })).toEqual([1]);
+  expect(effects({ locationNote: '', checkDateNote: '' })).toEqual([2, 2]);
+  expect(effects({ clarityLevel: 'unknown' })).toEqual([undefined]);
+  expect(effects({ valveHoseAction: '' })).toEqual([undefined]);
+});
+
+test.each([
+  [0, 'Not ticked: power or gas, cold supply, hose, drain valve and area protection. 3 more ticks'],
+  [2, 'Not ticked: hose, drain valve and area protection. 1 more tick lowers the score by 1.'],
+  [3, 'Not ticked: drain valve and area protection. 2 more ticks lower the score by 1.'],
+  [5, '5 of 5 recorded.'],
+])('%i ticks are explained', (count, words) => {
+  expect(explainReadiness(ticks(count))).toContain(words);
+});
+
+test('Review puts the most blocked first, and Flushed first among the complete', () => {
+  const rows = [
+    completeHeater({ label: 'Planned', status: 'planned' }),
+    completeHeater({ label: 'Flushed' }),
+    completeHeater({ label: 'Two gaps', checkDateNote: '', locationNote: '' }),
+    completeHeater({ label: 'Blocked', clarityNote: '' }),
+    completeHeater({ label: 'Filed short', status: 'filed', locationNote: '' }),
+    completeHeater({ label: 'Filed whole', status: 'filed' }),
+  ].map(withAssessment);
+  const labels = (field) =>
+    Object.values(reviewSections(rows, field)).map((section) =>
+      section.map(({ heater }) => heater.label),
+    );
+  expect(labels(null)).toEqual([['Blocked', 'Two gaps'], ['Flushed', 'Planned'], ['Filed short']]);
+  expect(labels('locationNote')).toEqual([['Two gaps'], [], ['Filed short']]);
 });

@@ -1,5 +1,7 @@
 import { generateNotebook } from '../../../tests/support/generated-notebook';
 import { assess } from '../rules/assess';
+import { readValveNote } from '../rules/wording/read-valve-note';
+import { findingsOf } from './derived';
 import { notebookOpened } from './disk-slice';
 import { changeHeater } from './editor-actions';
 import { orderRows } from './row-order';
@@ -10,14 +12,20 @@ jest.mock('../rules/assess', () => {
   return { ...actual, assess: jest.fn(actual.assess) };
 });
 
-test('one edit among 500 rows re-assesses exactly one', () => {
+jest.mock('../rules/wording/read-valve-note', () => ({
+  readValveNote: jest.fn(jest.requireActual('../rules/wording/read-valve-note').readValveNote),
+}));
+
+test.each([
+  ['re-assesses', assess, (heaters) => orderRows(heaters, 'score', 'all')],
+  ['re-reads', readValveNote, (heaters) => heaters.map((heater) => findingsOf(heater))],
+])('one edit among 500 rows %s exactly one', (_, work, derive) => {
   const notebook = generateNotebook(500);
   const store = createStore({ now: () => new Date() });
-  const list = () => orderRows(store.getState().notebook.heaters, 'score', 'all');
   store.dispatch(notebookOpened({ notebook, recovery: null }));
-  list();
-  expect(assess).toHaveBeenCalledTimes(500);
+  derive(store.getState().notebook.heaters);
+  expect(work).toHaveBeenCalledTimes(500);
   store.dispatch(changeHeater(notebook.heaters[250].id, { locationNote: 'Moved' }));
-  list();
-  expect(assess).toHaveBeenCalledTimes(501);
+  derive(store.getState().notebook.heaters);
+  expect(work).toHaveBeenCalledTimes(501);
 });

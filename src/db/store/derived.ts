@@ -1,5 +1,6 @@
 import { labelKey, type Heater } from '../heater';
 import { assess, type AssessedHeater } from '../rules/assess';
+import type { Finding } from '../rules/finding';
 import { gapFindings } from '../rules/gap-findings';
 import { hintFindings } from '../rules/hint-findings';
 
@@ -17,6 +18,11 @@ export const assessed = perHeater((heater): AssessedHeater => ({
   heater,
   assessment: assess(heater),
 }));
-export const gapFindingsOf = perHeater((heater) => gapFindings(assessed(heater)));
+const gapFindingsOf = perHeater((heater) => gapFindings(assessed(heater)));
 export const hintFindingsOf = perHeater(hintFindings);
 export const labelKeyOf = perHeater((heater) => labelKey(heater.label));
+
+/** Gaps, then hints. The hints may be read from an earlier state of the heater. */
+export function findingsOf(heater: Heater, hintsFrom = heater): Finding[] {
+  return [...gapFindingsOf(heater), ...hintFindingsOf(hintsFrom)];
+}

@@ -1,7 +1,7 @@
 import type { GapField } from '../rules/gaps';
 import { gapsIn } from '../rules/review';
 import { localDay } from '../text';
-import { assessed, gapFindingsOf, hintFindingsOf } from './derived';
+import { assessed, findingsOf, hintFindingsOf } from './derived';
 import { changeHeater, putHeater } from './editor-actions';
 import { editorChanged, editorOpened, focusRequested } from './editor-slice';
 import { selectHeater, selectHeaters, selectUnsavedFields } from './selectors';
@@ -13,9 +13,7 @@ export const applyFix =
   (dispatch, getState, { now }) => {
     const heater = selectHeater(getState(), id);
     if (!heater) return;
-    const finding = [...gapFindingsOf(heater), ...hintFindingsOf(heater)].find(
-      (candidate) => candidate.id === findingId,
-    );
+    const finding = findingsOf(heater).find((candidate) => candidate.id === findingId);
     const change = finding?.fix?.change?.(localDay(now()));
     if (!finding || !change) return;
     // Text that is too long is only in its field, where a fix would write over it.

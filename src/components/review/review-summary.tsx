@@ -69,7 +69,7 @@ export function ReviewSummary({ listed }: { listed: Heater[] }): ReactElement {
       )}
       {unticked.length > 0 && (
         <Text variant="small" tone="muted">
-          {unticked.join(' · ')}
+          {unticked.join('\n')}
         </Text>
       )}
     </View>

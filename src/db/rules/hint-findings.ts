@@ -12,7 +12,7 @@ import { lengthOf, oneLine, shorten } from '../text';
 import { assess } from './assess';
 import type { Finding } from './finding';
 import { hintKey, hints, type Hint } from './hints';
-import { FULL_READINESS, nameItems, readinessOf, untickedItems } from './readiness';
+import { FULL_READINESS, nameItems, readinessOf } from './readiness';
 import { locate, type WordSpan } from './wording/words';
 
 export interface HintFinding extends Finding {
@@ -95,7 +95,7 @@ function wordingOf(heater: Heater, hint: Hint, items: ChecklistItem[]): Wording 
     case 'flushed-not-ready':
       return {
         field: 'checklist',
-        message: `Marked Flushed with ${readinessOf(heater.checklist)} of ${FULL_READINESS} recorded. Not ticked: ${nameItems(untickedItems(heater.checklist))}.`,
+        message: `Marked Flushed with ${readinessOf(heater.checklist)} of ${FULL_READINESS} checklist items recorded.`,
         fixLabel: 'Show unticked',
       };
   }

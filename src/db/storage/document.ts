@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import {
   CHECKLIST_ITEMS,
   CLARITY_NAMES,
@@ -12,38 +12,39 @@ import { EXPORT_FORMAT_NAMES, type Notebook } from '../notebook';
 export const FORMAT_VERSION = 1;
 
 // Lengths are the editor's concern: a stored note is never refused for its size.
-const heaterSchema = z.object({
-  id: z.string(),
-  label: z.string(),
-  checkDateNote: z.string(),
-  locationNote: z.string(),
-  clarityNote: z.string(),
-  clarityLevel: z.enum(keysOf(CLARITY_NAMES)),
-  valveHoseAction: z.string(),
-  followUpNote: z.string(),
-  priority: z.enum(keysOf(PRIORITY_NAMES)),
-  checklist: z.record(z.enum(CHECKLIST_ITEMS), z.boolean()),
-  status: z.enum(keysOf(STATUS_NAMES)),
-  createdAt: z.string(),
-  updatedAt: z.string(),
-  dismissedHints: z.optional(
-    z.array(z.object({ key: z.string(), field: z.enum(keysOf(FIELD_NAMES)) })),
+const heaterSchema = v.object({
+  id: v.string(),
+  label: v.string(),
+  checkDateNote: v.string(),
+  locationNote: v.string(),
+  clarityNote: v.string(),
+  clarityLevel: v.picklist(keysOf(CLARITY_NAMES)),
+  valveHoseAction: v.string(),
+  followUpNote: v.string(),
+  priority: v.picklist(keysOf(PRIORITY_NAMES)),
+  checklist: v.object(v.entriesFromList(CHECKLIST_ITEMS, v.boolean())),
+  status: v.picklist(keysOf(STATUS_NAMES)),
+  createdAt: v.string(),
+  updatedAt: v.string(),
+  dismissedHints: v.optional(
+    v.array(v.object({ key: v.string(), field: v.picklist(keysOf(FIELD_NAMES)) })),
   ),
 });
 
-const notebookSchema = z.object({
-  heaters: z
-    .array(heaterSchema)
-    .check(z.refine((heaters) => new Set(heaters.map(({ id }) => id)).size === heaters.length)),
-  settings: z.object({
-    packetTitle: z.string(),
-    lastExportFormat: z.enum(keysOf(EXPORT_FORMAT_NAMES)),
+const notebookSchema = v.object({
+  heaters: v.pipe(
+    v.array(heaterSchema),
+    v.check((heaters) => new Set(heaters.map(({ id }) => id)).size === heaters.length),
+  ),
+  settings: v.object({
+    packetTitle: v.string(),
+    lastExportFormat: v.picklist(keysOf(EXPORT_FORMAT_NAMES)),
   }),
   /** Only in a browser's record of changes in flight. */
-  removedIds: z.optional(z.array(z.string())),
+  removedIds: v.optional(v.array(v.string())),
 });
 
-const versionSchema = z.object({ version: z.int().check(z.positive()) });
+const versionSchema = v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)) });
 
 export type Decoded =
   | { kind: 'whole'; notebook: Notebook; removedIds: string[] }
@@ -57,8 +58,8 @@ export function encode({ heaters, settings }: Notebook, removedIds?: string[]): 
 export function decode(text: string): Decoded {
   try {
     const json: unknown = JSON.parse(text);
-    if (versionSchema.parse(json).version > FORMAT_VERSION) return { kind: 'newer' };
-    const { removedIds = [], ...notebook } = notebookSchema.parse(json);
+    if (v.parse(versionSchema, json).version > FORMAT_VERSION) return { kind: 'newer' };
+    const { removedIds = [], ...notebook } = v.parse(notebookSchema, json);
     return { kind: 'whole', notebook, removedIds };
   } catch {
     return { kind: 'damaged' };

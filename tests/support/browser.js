@@ -1,6 +1,6 @@
-import { EMPTY_NOTEBOOK } from '../../src/db/notebook';
-
-export const documentOf = (heaters) => JSON.stringify({ ...EMPTY_NOTEBOOK, version: 1, heaters });
+import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { documentOf } from './heaters';
 
 /** Writes `files` into the app's IndexedDB store, and returns all that the store holds. */
 export function storedFiles(page, files = {}) {
@@ -42,7 +42,9 @@ export const rows = (page) => page.getByTestId('heater-row').filter({ visible: t
 export const radio = (page, group, name) =>
   page.getByRole('radiogroup', { name: group }).getByRole('radio', { name, exact: true });
 
-const isNarrow = (page) => page.viewportSize().width < 760;
+export const checkbox = (page, name) => page.getByRole('checkbox', { name });
+export const shows = (scope, words) => expect(text(scope, words).first()).toBeVisible();
+export const isNarrow = (page) => page.viewportSize().width < 760;
 
 /** Leaves the editor, if it has a screen of its own. */
 export async function backToList(page) {
@@ -52,7 +54,7 @@ export async function backToList(page) {
 export async function openTab(page, name) {
   await backToList(page);
   await page.getByRole('tab', { name }).click();
-  if (!isNarrow(page)) await page.getByRole('heading', { name, level: 1 }).waitFor();
+  await page.getByRole('heading', { name, level: 1 }).waitFor();
 }
 
 export async function openRow(page, label) {
@@ -68,3 +70,41 @@ export async function addHeater(page, label) {
 }
 
 export const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
+
+export const closeEditor = (page) => button(page, isNarrow(page) ? 'Back' : 'Close editor').click();
+
+/** The heaters in the saved document, once the app has written `words` to it. */
+export async function savedHeaters(page, words) {
+  const saved = async () => (await storedFiles(page))['notebook.json'] ?? '';
+  await expect.poll(saved).toContain(words);
+  return JSON.parse(await saved()).heaters;
+}
+
+export async function restart(page) {
+  await page.goto('/');
+  await page.getByRole('heading', { name: 'Rows', level: 1 }).waitFor();
+}
+
+export async function download(page, name = 'Share file') {
+  const started = page.waitForEvent('download');
+  await button(page, name).click();
+  const file = await started;
+  return { name: file.suggestedFilename(), text: readFileSync(await file.path(), 'utf8') };
+}
+
+/** The labels of the rows on screen, top to bottom. The list reuses rows, so page order differs. */
+export const listedLabels = (page) =>
+  rows(page)
+    .getByRole('button', { name: /^Menu for / })
+    .evaluateAll((menus) =>
+      menus
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((menu) => menu.ariaLabel.replace('Menu for ', '')),
+    );
+
+export async function deleteByMenu(page, label) {
+  await button(page, `Menu for ${label}`).click();
+  await button(page, 'Delete').click();
+  await shows(page, `Delete “${label}”?`);
+  await button(page, 'Delete').click();
+}

@@ -1,6 +1,9 @@
 import { CHECKLIST_ITEMS, newHeater } from '../../src/db/heater';
+import { EMPTY_NOTEBOOK } from '../../src/db/notebook';
 
-export const CREATED = '2027-01-05T10:00:00.000Z';
+const CREATED = '2027-01-05T10:00:00.000Z';
+
+export const documentOf = (heaters) => JSON.stringify({ ...EMPTY_NOTEBOOK, version: 1, heaters });
 
 /** A checklist with its first `count` items ticked. */
 export const ticks = (count) =>

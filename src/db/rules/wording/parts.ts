@@ -16,6 +16,7 @@ const ONE_NAME: Partial<Record<Tag, Partial<Record<Tag, true>>>> = {
 };
 
 const STARTS_NOUN = new Set(['the', 'a', 'main', 'new', 'old']);
+const ACTS_ON_NOUN = tagGroup('SHUT', 'OPEN', 'TURN', 'CHECK', 'MEND');
 const SAID_OF_NOUN = tagGroup('SHUT', 'JAM', 'DAMAGE', 'LEAK', 'VALVE', 'WONT', 'PIECE', 'OPEN');
 
 /** "The shut off is stuck" and "the drain off" name parts, though they are spelled like actions. */
@@ -24,11 +25,18 @@ function isPartSpelledAsAction({ words, terms }: Reading, at: number): boolean {
   const first = words[term.from];
   if (words[term.from + 1] !== 'off' || (first !== 'shut' && first !== 'drain')) return false;
   if (STARTS_NOUN.has(words[term.from - 1] ?? '')) return true;
+  const owner = terms[at - 1];
+  const ofOwner = owner?.tag === 'SUPPLY' || owner?.tag === 'POWER';
+  // "Closed the cold water shut-off" already has its verb.
+  if (ofOwner && words[owner.from - 1] === 'the' && ACTS_ON_NOUN[terms[at - 2]?.tag ?? 'STOP']) {
+    return true;
+  }
   const following = terms.slice(at + 1, at + 5).filter(({ from }) => from > term.from + 1);
   const next = following.find(({ tag }) => tag !== 'WAS');
   if (!next) return false;
-  if (next.tag === 'ON') return following.some(({ tag }) => SAID_OF_NOUN[tag]);
-  const isObject = words[next.from - 1] === 'the' || terms[at - 1]?.tag === 'POWER';
+  if (next.tag === 'ON' || next.tag === 'AROUND')
+    return following.some(({ tag }) => SAID_OF_NOUN[tag]);
+  const isObject = words[next.from - 1] === 'the' || owner?.tag === 'POWER';
   return (
     !isObject &&
     (SAID_OF_NOUN[next.tag] === true || (first === 'drain' && next.tag === 'CHECK')) &&

@@ -67,7 +67,8 @@ function faultAt(clause: Clause, term: Term, words: string[], mended: boolean): 
   const { terms, tags, part } = clause;
   const { tag, mood } = term;
   const answeredNo = terms.at(-2) === term && terms.at(-1)!.tag === 'NO';
-  if (mood === 'unsure' || answeredNo || !isAboutTheHeater(clause, term)) return null;
+  // "Thought I had cured the drip" is kept, closed, in case the note goes on to say that it is back.
+  if ((mood === 'unsure' && !mended) || answeredNo || !isAboutTheHeater(clause, term)) return null;
   const current = mood === 'fact' || (mood === 'to-do' && tags.MEND === true);
   const opening = FAULTS[tag] ? term : terms.find((other) => REFUSALS[other.tag]);
   return {

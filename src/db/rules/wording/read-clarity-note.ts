@@ -31,7 +31,9 @@ function affirmedTags(note: string): Partial<Record<Tag, true>> {
     if (hearsay || term.mood !== 'fact' || term.negated !== 'no') continue;
     const before = terms[at - 1]?.tag;
     const after = terms[at + 1]?.tag;
-    if (after === 'FREE' || (tag === 'NEARLY' && after !== 'CLEAR' && before !== 'CLEAR')) continue;
+    const answeredNo = words[term.to] === ':' && terms[at + 2]?.tag === 'NO';
+    if (answeredNo || after === 'FREE') continue;
+    if (tag === 'NEARLY' && after !== 'CLEAR' && before !== 'CLEAR') continue;
     // After "Oct: clear. Today: cloudy", only today counts.
     if (turnsToToday && LEVELS[tag]) [seen, turnsToToday] = [{}, false];
     if (tag === 'FEW') few = term.clause;

@@ -31,6 +31,7 @@ const ENDS_NEGATION = tagGroup(
   ...(['CLEAR', 'CLOUDY', 'GRITTY', 'GRIT', 'TINGE', 'CHANGED', 'LOW_SETTING'] as const),
 );
 const LISTED = tagGroup('LEAK', 'JAM', 'DAMAGE', 'CLOUDY', 'GRITTY', 'GRIT', 'TINGE');
+const SOLIDS = tagGroup('GRIT', 'TINGE');
 const LONGEST_LIST = 8;
 
 /** What holds at a point in the note. */
@@ -50,6 +51,15 @@ function listsUpToOr(terms: Term[], at: number): boolean {
     if (!LISTED[tag] && tag !== 'COMMA' && tag !== 'OTHER') return false;
   }
   return false;
+}
+
+/** Whether what follows the comma or "and" at `at` may still be under the negation before it. */
+function sharesNegation(terms: Term[], at: number, scope: Scope): boolean {
+  if (terms[at]!.tag !== 'AND') return terms[at]!.tag === 'COMMA' && listsUpToOr(terms, at);
+  const next = terms[at + 1]!;
+  // "Free of scale and debris"; "couldn't get to it and shut it off".
+  if (SOLIDS[next.tag]) return SOLIDS[terms[at - 1]!.tag] === true;
+  return scope.negated !== 'no' && next.form !== 'inflected';
 }
 
 function markClauseSoFar(terms: Term[], at: number, scope: Scope, mood: Term['mood']): void {
@@ -85,11 +95,7 @@ function endClause(terms: Term[], at: number, scope: Scope, role: Role): void {
   const next = terms[at + 1];
   if (tag === 'QUESTION') markClauseSoFar(terms, at, scope, 'unsure');
 
-  // "Couldn't get to it and shut it off": a verb with no tense of its own may share the denial.
-  const staysNegated =
-    tag === 'AND'
-      ? scope.negated !== 'no' && next !== undefined && next.form !== 'inflected'
-      : tag === 'COMMA' && scope.lastNegated !== 'no' && listsUpToOr(terms, at);
+  const staysNegated = scope.lastNegated !== 'no' && next && sharesNegation(terms, at, scope);
   scope.negated = scope.lastNegated = staysNegated ? 'loosely' : 'no';
 
   if (scope.mood !== 'fact') {

@@ -18,12 +18,13 @@ const RULES = CHECKLIST_ITEMS.map((item) => {
 
 const NEGATIONS = tagGroup('NOT', 'NO', 'CANT');
 const STEP_VERBS = tagGroup('SHUT', 'TURN', 'ATTACH', 'CHECK', 'LAY');
+const TRAILS_STATEMENT = tagGroup('WAS', 'STILL', 'DOWN');
 const ENDS_STATEMENT = tagGroup('STOP', 'COMMA', 'AND', 'BUT', 'SO', 'DONE');
 
 /** "Drain valve check not done", "power off: no", "meant to check it but didn't". */
 function isDeniedAfter(terms: Term[], end: number): boolean {
   let at = end;
-  while (terms[at]?.tag === 'WAS' || terms[at]?.tag === 'STILL') at++;
+  while (TRAILS_STATEMENT[terms[at]?.tag ?? 'STOP']) at++;
   const link = terms[at]?.tag;
   if (link === 'COMMA' || link === 'BUT' || link === 'AND' || link === 'QUESTION') at++;
   if (!NEGATIONS[terms[at]?.tag ?? 'STOP']) return false;

@@ -1,8 +1,9 @@
 import { fold } from '../../text';
 
 // Line breaks are plain spacing, and so is a hyphen inside a word: "leak-free" is two words.
+// "No. 17" is one, being neither a denial nor the end of a sentence.
 const WORD =
-  /[a-z][a-z0-9']*|\d+(?:[.,:/]\d+)*[a-z]*|->|\B-|-\B|[.,;:!?()[\]/&+=>→—–•*☐☑✓✔✅]|[\u0370-\u1fff\u3040-\ud7af]+/g;
+  /no\.\s*\d+|[a-z][a-z0-9']*|\d+(?:[.,:/]\d+)*[a-z]*|->|\B-|-\B|[.,;:!?()[\]/&+=>→—–•*☐☑✓✔✅]|[\u0370-\u1fff\u3040-\ud7af]+/g;
 
 export function splitWords(note: string): string[] {
   const folded = fold(note);

@@ -26,7 +26,8 @@ function turnedOff(subject: string): string[] {
   return [
     `${subject} ${AND_ANOTHER}? (?: IN [OTHER PIECE POWER HEATER]{1,2} )? ~ OFF`,
     `${subject} ${AND_ANOTHER}? (?: [IN ON TO AROUND] [OTHER PIECE POWER HEATER PLACE]{1,3} )? ~ SHUT (?! OTHER? [VALVE DRAIN_VALVE DRAIN FIXTURE TAP] )`,
-    `SHUT OTHER{0,2} (?: VALVE [ON TO IN] OTHER? )? ${subject} (?! ~ [ON OPEN] [STOP COMMA AND] | RESTORE )`,
+    `SHUT [OTHER PIECE]{0,2} (?: [VALVE PIECE] [ON TO IN] OTHER? )? ${subject} (?! ~ [ON OPEN] [STOP COMMA AND] | RESTORE )`,
+    `[OFF SHUT] AND SO ${subject} (?! ~ [ON OPEN SHUT OFF] )`,
     `SHUT OTHER? ${SWITCHED} [AND OR] ${subject} (?! ~ [ON OPEN RESTORE TO LIVE] )`,
   ];
 }
@@ -44,7 +45,7 @@ export const STEP_PATTERNS: Record<ChecklistItem, StepPatterns> = {
     subjects: 'POWER HEATER LOW_SETTING PILOT UNPLUG',
     done: [
       ...turnedOff('POWER'),
-      'HEATER ~ [OFF SHUT] (?! [SUPPLY WATER VALVE DRAIN_VALVE DRAIN] )',
+      '(?<! SUPPLY TO OTHER{0,2} ) HEATER ~ [OFF SHUT] (?! [SUPPLY WATER VALVE DRAIN_VALVE DRAIN] )',
       '(?<! [TO ON IN] ) SHUT HEATER (?! [SUPPLY WATER VALVE DRAIN_VALVE DRAIN] )',
       '[POWER HEATER TURN LAY] [OTHER POWER HEATER FIXTURE]{0,3} ~ DOWN? [TO ON IN] [LOW_SETTING PILOT]',
       '[POWER HEATER] ~ (?: AROUND TO )? LOW_SETTING',
@@ -68,9 +69,9 @@ export const STEP_PATTERNS: Record<ChecklistItem, StepPatterns> = {
     subjects: 'HOSE',
     done: [
       'HOSE ~ ATTACH',
-      'HOSE ~ ROUTE (?= OTHER? [TO OUT DOWN IN AROUND PLACE ON] | [STOP COMMA AND] )',
+      'HOSE ~ ROUTE (?= OTHER? [HEATER PIECE]? [TO OUT DOWN IN AROUND PLACE ON] | [STOP COMMA AND] )',
       'ATTACH [OTHER PLACE]{0,3} HOSE',
-      'ROUTE [OTHER PLACE]{0,3} HOSE (?= [OTHER FIXTURE HEATER PIECE]{0,2} [TO OUT DOWN IN AROUND PLACE] | [STOP COMMA AND] )',
+      'ROUTE [OTHER PLACE]{0,3} HOSE (?= [OTHER FIXTURE HEATER PIECE]{0,3} [TO OUT DOWN IN AROUND PLACE] | [STOP COMMA AND] )',
       'HOSE ~ [LIVE LAY]? DOWN? [TO OUT DOWN IN] [OTHER TO OUT OFF FIXTURE AREA]{0,3} [PLACE DRAIN]',
       'HOSE ~ [OUT] [OTHER]? [FIXTURE]',
       'HOSE PLACE',
@@ -93,6 +94,7 @@ export const STEP_PATTERNS: Record<ChecklistItem, StepPatterns> = {
       'CHECK [HOSE RELIEF SUPPLY] AND DRAIN_VALVE',
       'DRAIN_VALVE (?: AND [HOSE RELIEF] )? [DRAIN_VALVE FINE]? ~ CHECK (?! OTHER? [RELIEF HOSE SUPPLY POWER FIXTURE] )',
       'NOT DRAIN_VALVE CHECK',
+      'DID DRAIN_VALVE [OPEN FINE]',
     ],
     notDone: ['DRAIN_VALVE WAS? STILL? UNCHECKED'],
   },
@@ -104,8 +106,9 @@ export const STEP_PATTERNS: Record<ChecklistItem, StepPatterns> = {
       'PLASTIC (?: AROUND | ON ) OTHER? AREA',
       '[LAY PULL] DOWN? [OTHER PLASTIC PLACE]{0,4} COVER',
       'LAY DOWN? PLASTIC',
+      'LAY OTHER DOWN [ON AROUND] AREA',
       'AREA ~ PROTECT',
-      'PROTECT OTHER{0,2} AREA',
+      'PROTECT (?: OTHER{0,2} AND )? [OTHER FINE]{0,2} AREA',
     ],
     notDone: [
       'AREA WAS? LEFT? UNPROTECTED',

@@ -1,0 +1,122 @@
+import { expect, test } from '@playwright/test';
+import {
+  button,
+  clipboard,
+  closeEditor,
+  deleteByMenu,
+  field,
+  launch,
+  listedLabels,
+  openRow,
+  openTab,
+  radio,
+  restart,
+  rows,
+  savedHeaters,
+  shows,
+  text,
+} from '../support/browser';
+import { completeHeater, queueHeaters } from '../support/heaters';
+
+const lists = (page, labels) => expect.poll(() => listedLabels(page)).toEqual(labels);
+
+async function choose(page, menu, option) {
+  await page.getByRole('button', { name: menu }).click();
+  await button(page.getByRole('dialog'), option).click();
+}
+
+test('rows sort by score, label and last edit, and filter by status', async ({ page }) => {
+  await launch(page, queueHeaters());
+  await lists(page, ['Ten', 'Six', 'Three', 'Done']);
+  await choose(page, 'Sort:', 'Label');
+  await lists(page, ['Done', 'Six', 'Ten', 'Three']);
+  await openRow(page, 'Three');
+  await field(page, 'Location note').fill('Loft');
+  await closeEditor(page);
+  await choose(page, 'Sort:', 'Last edited');
+  await lists(page, ['Three', 'Done', 'Six', 'Ten']);
+  await choose(page, 'Show:', 'Flushed');
+  await lists(page, ['Three', 'Six']);
+  await choose(page, 'Show:', 'Draft');
+  await shows(page, 'No heater is Draft');
+  await button(page, 'Show all').click();
+  await expect(rows(page)).toHaveCount(4);
+});
+
+test('equal scores list as 1, 2, 10 in Rows, Plan and both exports', async ({ page }) => {
+  const inOrder = ['Unit 1', 'unit 2', 'Unit 10'];
+  await launch(page, inOrder.map((label) => completeHeater({ label })).reverse());
+  await lists(page, inOrder);
+  const copies = async (name) => {
+    await button(page, name).click();
+    await expect.poll(async () => (await clipboard(page)).match(/unit \d+/gi)).toEqual(inOrder);
+    await page.evaluate(() => navigator.clipboard.writeText(''));
+  };
+  await openTab(page, 'Plan');
+  await copies('Copy queue');
+  await openTab(page, 'Export');
+  await copies('Copy');
+  await radio(page, 'Format', 'CSV').click();
+  await copies('Copy');
+});
+
+test('a swipe asks to delete, and does not open the row', async ({ page }) => {
+  await launch(page, [completeHeater()]);
+  await rows(page).hover();
+  const { x, y } = await rows(page).boundingBox();
+  await page.mouse.move(x + 280, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y + 40, { steps: 12 });
+  await page.mouse.up();
+  await shows(page, 'Delete “Basement”?');
+  await button(page, 'Cancel').click();
+  await expect(field(page, 'Label')).toBeHidden();
+  await expect(rows(page)).toHaveCount(1);
+});
+
+test('Undo survives a second delete and another toast', async ({ page }) => {
+  await page.clock.install();
+  await launch(page, queueHeaters());
+  await deleteByMenu(page, 'Ten');
+  await deleteByMenu(page, 'Six');
+  await openTab(page, 'Plan');
+  await button(page, 'Copy queue').click();
+  await shows(page, 'Copied 1 action');
+  await shows(page, 'Deleted 2 heaters');
+  await button(page, 'Undo').click();
+  await restart(page);
+  const saved = await savedHeaters(page, 'Ten');
+  expect(saved).toEqual(expect.arrayContaining(queueHeaters()));
+});
+
+test('deleting from the editor goes back to the list, with Undo showing', async ({ page }) => {
+  await launch(page, queueHeaters());
+  await openRow(page, 'Six');
+  await button(page, 'Delete heater').click();
+  await button(page, 'Delete').click();
+  await lists(page, ['Ten', 'Three', 'Done']);
+  await expect(button(page, 'Undo')).toBeInViewport();
+});
+
+test('a label of 60 Ws leaves the badge, chip and status in view', async ({ page }) => {
+  await launch(page, [completeHeater({ label: 'W'.repeat(60) })]);
+  const row = rows(page);
+  for (const part of [
+    row.getByRole('img', { name: 'Score' }),
+    text(row, 'Routine check'),
+    text(row, 'Flushed'),
+  ]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('the list keeps its place while a heater far down it is edited', async ({ page }) => {
+  const units = Array.from({ length: 60 }, (_, at) => completeHeater({ label: `Unit ${at + 1}` }));
+  await launch(page, units);
+  await rows(page).first().hover();
+  await page.mouse.wheel(0, 2500);
+  await openRow(page, 'Unit 30');
+  await field(page, 'Location note').fill('Loft');
+  await closeEditor(page);
+  await expect(text(rows(page), 'Loft')).toBeInViewport();
+});

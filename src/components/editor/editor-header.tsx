@@ -41,7 +41,6 @@ interface Props {
   onShowReasons?: () => void;
 }
 
-/** Stays put while the form scrolls, so the score is in view during typing. */
 export function EditorHeader({ id, ownScreen, onShowReasons }: Props): ReactElement | null {
   const styles = useStyles();
   const store = useAppStore();
@@ -65,7 +64,7 @@ export function EditorHeader({ id, ownScreen, onShowReasons }: Props): ReactElem
         {ownScreen && <IconButton label="Back" icon="back" onPress={close} />}
         <ScoreBadge score={score} />
         <View ref={title} tabIndex={-1} collapsable={false} style={styles.title}>
-          <Text variant="strong" level={ownScreen ? 1 : 2} numberOfLines={1} style={styles.label}>
+          <Text variant="strong" level={ownScreen ? 1 : 2} numberOfLines={2} style={styles.label}>
             {displayLabel(heater)}
           </Text>
           <BandChip band={band} />

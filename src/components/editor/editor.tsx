@@ -15,20 +15,24 @@ interface Props {
 
 export function Editor({ id, ownScreen = false }: Props): ReactElement {
   const styles = useStyles();
-  const { roomy } = useLayout();
+  const { roomy, short } = useLayout();
   const reveal = useRef<Reveal>(null);
   const panel = useRef<View>(null);
+  const header = (
+    <EditorHeader
+      id={id}
+      ownScreen={ownScreen}
+      onShowReasons={roomy ? undefined : () => reveal.current?.(panel.current)}
+    />
+  );
   return (
     <View style={styles.fill}>
       <View key={id} style={styles.fill}>
-        <EditorHeader
-          id={id}
-          ownScreen={ownScreen}
-          onShowReasons={roomy ? undefined : () => reveal.current?.(panel.current)}
-        />
+        {!short && header}
         <View style={styles.columns}>
           <View style={styles.fill}>
             <FormScroll ref={reveal} contentStyle={styles.form}>
+              {short && <View style={styles.headerInForm}>{header}</View>}
               <HeaterForm id={id} />
               {/* Findings come after the fields, where their coming and going moves nothing. */}
               {!roomy && (
@@ -56,6 +60,7 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   columns: { flex: 1, flexDirection: 'row' },
   form: { alignSelf: 'center', width: '100%', maxWidth: READING_WIDTH, paddingVertical: 12 },
+  headerInForm: { marginTop: -12, marginBottom: 12 },
   panelBelow: {
     borderTopWidth: 1,
     borderColor: colors.rule,

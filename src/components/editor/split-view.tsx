@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { EditorOrigin } from '@/db/store/editor-slice';
@@ -17,7 +18,11 @@ interface Props {
 export function SplitView({ origin, placeholder, children }: Props): ReactElement {
   const styles = useStyles();
   const { split } = useLayout();
-  const openId = useAppSelector(({ editor }) => (editor?.origin === origin ? editor.id : null));
+  // While the editor's own screen still covers this one, a field here could not take the focus.
+  const inView = useIsFocused();
+  const openId = useAppSelector(({ editor }) =>
+    inView && editor?.origin === origin ? editor.id : null,
+  );
   return (
     <View style={styles.split}>
       <View style={split ? styles.list : styles.fill}>{children}</View>

@@ -8,6 +8,7 @@ import { ThemeProvider, useColors } from '../ui/theme';
 import { ToastHost } from '../ui/toast';
 import { FONTS } from '../ui/type';
 import { NotebookProvider } from './notebook-provider';
+import { PRESENTATION } from './stacking';
 import { UndoBars } from './undo-bars';
 
 function Screens(): ReactElement {
@@ -17,7 +18,13 @@ function Screens(): ReactElement {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
       <NotebookProvider ready={fontsLoaded || fontError !== null}>
         <DialogProvider>
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: sheet } }} />
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              presentation: PRESENTATION,
+              contentStyle: { backgroundColor: sheet },
+            }}
+          />
           <UndoBars />
         </DialogProvider>
       </NotebookProvider>

@@ -5,9 +5,11 @@ interface Layout {
   split: boolean;
   /** So do a rail of tabs and the score's reasons. */
   roomy: boolean;
+  /** A keyboard would leave too little room under a pinned header. */
+  short: boolean;
 }
 
 export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
-  return { split: width >= 760, roomy: width >= 1100 };
+  const { width, height } = useWindowDimensions();
+  return { split: width >= 760, roomy: width >= 1100, short: height < 440 };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Heater } from '@/db/heater';
 import { scoreTerms } from '@/db/rules/reasons';
@@ -11,7 +11,7 @@ import { useFindings } from '../heater/use-findings';
 import { Text } from '../ui/text';
 import { themedStyles } from '../ui/theme';
 
-function Reasons({ heater }: { heater: Heater }): ReactElement {
+const Reasons = memo(function Reasons({ heater }: { heater: Heater }): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const row = assessed(heater);
@@ -56,10 +56,11 @@ function Reasons({ heater }: { heater: Heater }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 export function ScorePanel({ id }: { id: string }): ReactElement | null {
-  const heater = useAppSelector((state) => selectHeater(state, id));
+  // A typed letter is drawn first, and the panel catches up.
+  const heater = useDeferredValue(useAppSelector((state) => selectHeater(state, id)));
   return heater ? <Reasons heater={heater} /> : null;
 }
 

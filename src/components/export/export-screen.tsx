@@ -5,7 +5,7 @@ import { EXPORT_FORMAT_NAMES } from '@/db/notebook';
 import { inQueueOrder, isUnfiled } from '@/db/rules/queue';
 import { assessed } from '@/db/store/derived';
 import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
-import { settingsChanged } from '@/db/store/notebook-slice';
+import { settingsChanged } from '@/db/store/notebook-reducer';
 import { viewChanged } from '@/db/store/view-slice';
 import { countOf, localDay } from '@/db/text';
 import { useHandOff } from '../sharing/use-hand-off';

@@ -6,10 +6,9 @@ import { ITEM_SHORT_NAMES } from '@/db/rules/readiness';
 import { tallyReview } from '@/db/rules/review';
 import { assessed } from '@/db/store/derived';
 import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
-import { sameFindings } from '@/db/store/list-equality';
-import { selectHeaters } from '@/db/store/selectors';
 import { viewChanged } from '@/db/store/view-slice';
 import { withCommas } from '@/db/text';
+import { useReviewTally } from '../heater/use-review-tally';
 import { Choice } from '../ui/choice';
 import { Text } from '../ui/text';
 import { themedStyles } from '../ui/theme';
@@ -29,9 +28,8 @@ export function ReviewSummary({ listed }: { listed: Heater[] }): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const filter = useAppSelector(({ view }) => view.reviewFilter);
-  const heaters = useAppSelector(selectHeaters, sameFindings);
   const shown = useMemo(() => tallyReview(listed.map(assessed)), [listed]);
-  const live = useMemo(() => tallyReview(heaters.map(assessed)), [heaters]);
+  const live = useReviewTally();
 
   const fields = GAP_FIELDS.filter((field) => shown.gapsByField[field] || field === filter);
   const unticked = CHECKLIST_ITEMS.filter((item) => shown.unticked[item]).map(

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { lengthError } from '@/db/heater';
 import { DEFAULT_PACKET_TITLE, NO_ADVICE, PACKET_TITLE_LIMIT } from '@/db/notebook';
 import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
-import { settingsChanged } from '@/db/store/notebook-slice';
+import { settingsChanged } from '@/db/store/notebook-reducer';
 import { viewChanged } from '@/db/store/view-slice';
 import { Field } from '../ui/field';
 import { FormScroll } from '../ui/form-scroll';

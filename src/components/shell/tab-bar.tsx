@@ -2,9 +2,8 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useId, useRef, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useAppSelector } from '@/db/store/hooks';
-import { selectReviewBadge } from '@/db/store/selectors';
 import { countOf } from '@/db/text';
+import { useReviewTally } from '../heater/use-review-tally';
 import { moveFocusTo } from '../ui/focus';
 import { Icon, type IconName } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -24,7 +23,7 @@ export const TABS: { route: string; title: string; icon: IconName }[] = [
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { roomy } = useLayout();
-  const incomplete = useAppSelector(selectReviewBadge);
+  const { incomplete } = useReviewTally();
   const badgeId = useId();
   const tabs = useRef<(View | null)[]>([]);
   const badgeMeaning = `${countOf(incomplete, 'heater')} with missing details`;

@@ -6,17 +6,25 @@ import { isUnfiled, orderBy, queueRank } from './queue';
 export interface ReviewTally {
   total: number;
   complete: number;
-  /** Both are counted over unfiled heaters. */
+  /** This and the rest are counted over unfiled heaters. */
+  incomplete: number;
   gapsByField: Partial<Record<GapField, number>>;
   unticked: Partial<Record<ChecklistItem, number>>;
 }
 
 export function tallyReview(rows: readonly AssessedHeater[]): ReviewTally {
-  const tally: ReviewTally = { total: rows.length, complete: 0, gapsByField: {}, unticked: {} };
+  const tally: ReviewTally = {
+    total: rows.length,
+    complete: 0,
+    incomplete: 0,
+    gapsByField: {},
+    unticked: {},
+  };
   const { gapsByField, unticked } = tally;
   for (const { heater, assessment } of rows) {
     if (assessment.gaps.length === 0) tally.complete++;
     if (!isUnfiled(heater)) continue;
+    if (assessment.gaps.length > 0) tally.incomplete++;
     for (const { field } of assessment.gaps) gapsByField[field] = (gapsByField[field] ?? 0) + 1;
     for (const item of CHECKLIST_ITEMS) {
       if (!heater.checklist[item]) unticked[item] = (unticked[item] ?? 0) + 1;

@@ -13,7 +13,7 @@ import { MAX_HEATERS } from '../notebook';
 import { filingRefusal } from '../rules/gaps';
 import { isBlank } from '../text';
 import { editorChanged, editorOpened } from './editor-slice';
-import { heaterRemoved, heatersSaved } from './notebook-slice';
+import { heaterRemoved, heatersSaved } from './notebook-reducer';
 import { selectHeater, selectHeaters } from './selectors';
 import type { Thunk } from './store';
 

@@ -4,7 +4,7 @@ import { localDay } from '../text';
 import { assessed, findingsOf, hintFindingsOf } from './derived';
 import { changeHeater, putHeater } from './editor-actions';
 import { editorChanged, editorOpened, focusRequested } from './editor-slice';
-import { selectHeater, selectHeaters, selectUnsavedFields } from './selectors';
+import { selectHeater, selectUnsavedFields } from './selectors';
 import type { RootState, Thunk } from './store';
 
 /** The fix is worked out again from the heater as it is now, so it can never undo later typing. */
@@ -40,9 +40,8 @@ export function selectNextGap(state: RootState): { id: string; field: GapField }
   const { editor } = state;
   if (!editor?.tour) return null;
   const { ids, field: only } = editor.tour;
-  const heaters = new Map(selectHeaters(state).map((heater) => [heater.id, heater]));
   const gapFields = (id: string): GapField[] => {
-    const heater = heaters.get(id);
+    const heater = selectHeater(state, id);
     return heater ? gapsIn(assessed(heater), only).map((gap) => gap.field) : [];
   };
   const unvisited = gapFields(editor.id).find((field) => !editor.visited.includes(field));

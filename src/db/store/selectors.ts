@@ -1,9 +1,8 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import { keysOf, newHeater, textError, type Heater, type TextField } from '../heater';
-import { isUnfiled } from '../rules/queue';
 import { isBlank } from '../text';
-import { assessed, labelKeyOf } from './derived';
+import { labelKeyOf } from './derived';
+import { positionOf } from './positions';
 import type { RootState } from './store';
 
 export const selectHeaters = (state: RootState): Heater[] => state.notebook.heaters;
@@ -11,20 +10,8 @@ export const selectHeaters = (state: RootState): Heater[] => state.notebook.heat
 /** A stored heater, or the editor's new one. */
 export function selectHeater({ editor, notebook }: RootState, id: string): Heater | undefined {
   if (editor?.unstored?.id === id) return editor.unstored;
-  return notebook.heaters.find((heater) => heater.id === id);
+  return notebook.heaters[positionOf(notebook.heaters, id)];
 }
-
-export const selectReviewBadge = createSelector(
-  [selectHeaters],
-  (heaters) => {
-    let count = 0;
-    for (const heater of heaters) {
-      if (isUnfiled(heater) && assessed(heater).assessment.gaps.length > 0) count++;
-    }
-    return count;
-  },
-  { memoize: lruMemoize, argsMemoize: lruMemoize },
-);
 
 export function selectDuplicate(state: RootState, heater: Heater): Heater | undefined {
   const key = labelKeyOf(heater);

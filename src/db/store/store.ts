@@ -10,7 +10,7 @@ import type { NotebookStorage } from '../storage/types';
 import { createAutosave, type Autosave } from './autosave';
 import { diskSlice, writeFailed, writeSucceeded } from './disk-slice';
 import { editorSlice } from './editor-slice';
-import { notebookSlice } from './notebook-slice';
+import { notebookReducer } from './notebook-reducer';
 import { undoSlice } from './undo-slice';
 import { viewSlice } from './view-slice';
 
@@ -21,7 +21,9 @@ export interface Services {
   now(): Date;
 }
 
-const reducer = combineSlices(notebookSlice, diskSlice, editorSlice, undoSlice, viewSlice);
+const reducer = combineSlices(diskSlice, editorSlice, undoSlice, viewSlice, {
+  notebook: notebookReducer,
+});
 
 type Extra = Services & { autosave: Autosave };
 export type RootState = ReturnType<typeof reducer>;

@@ -1,6 +1,6 @@
 import { withChange, type Heater } from '../heater';
 import { editorClosed } from './editor-slice';
-import { heaterRemoved, heatersRestored, heatersSaved, isStorable } from './notebook-slice';
+import { heaterRemoved, heatersRestored, heatersSaved, isStorable } from './notebook-reducer';
 import { selectHeaters } from './selectors';
 import type { Thunk } from './store';
 import { undoEnded, undoOffered, type UndoKind } from './undo-slice';

@@ -14,6 +14,7 @@ const project = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
+  setupFilesAfterEnv: ['<rootDir>/tests/support/stand-ins.js'],
   transformIgnorePatterns: [`node_modules/(?!${PUBLISHED_UNBUILT.join('|')})`],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)':
@@ -21,12 +22,10 @@ const project = (platform, testMatch) => ({
   },
 });
 
-const SCREENS = '<rootDir>/tests/screens/*.test.js';
-
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    project('ios', [SCREENS, '<rootDir>/src/**/*.test.js']),
-    project('android', [SCREENS]),
+    project('ios', ['<rootDir>/{src,tests}/**/*.test.js']),
+    project('android', ['<rootDir>/tests/screens/*.test.js']),
   ],
 };

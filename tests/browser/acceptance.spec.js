@@ -12,7 +12,6 @@ import {
   restart,
   savedHeaters,
   shows,
-  text,
 } from '../support/browser';
 import { completeHeater, QUEUE_TEXT, queueHeaters } from '../support/heaters';
 

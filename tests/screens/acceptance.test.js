@@ -1,8 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
 import { completeHeater, QUEUE_TEXT, queueHeaters } from '../support/heaters';
-import { copied, launch, press, type, wait } from '../support/render-app';
-
-const shows = (words) => expect(screen.getAllByText(words)[0]).toBeOnTheScreen();
+import {
+  copied,
+  deleteByMenu,
+  launch,
+  press,
+  restart,
+  savedHeaters,
+  shows,
+  type,
+  wait,
+} from '../support/render-app';
 
 test('1. New row scores correctly', async () => {
   await launch([]);
@@ -41,20 +50,6 @@ test('5. Plan queue order and copy', async () => {
   shows('Copied 3 actions');
 });
 
-test('9. Data persists', async () => {
-  await launch([]);
-  for (const label of ['Attic', 'Garage']) {
-    await press('button', 'Add heater');
-    type('Label', label);
-    type('Location note', `In the ${label}`);
-    await press('button', 'Back');
-  }
-  await wait(600);
-  screen.unmount();
-  await launch();
-  ['Attic', 'Garage', 'In the Attic', 'In the Garage'].forEach(shows);
-});
-
 test.each([
   ['6. CSV export quoting', { clarityNote: 'Rusty, "sandy"' }, ',"Rusty, ""sandy""",'],
   ['7. Formula cells are neutralised', { label: '=SUM(A1)' }, `plan_action\r\n"'=SUM(A1)",`],
@@ -65,6 +60,48 @@ test.each([
   await press('button', 'Copy');
   expect(copied()).toContain('sediment_score,sediment_band,plan_action');
   expect(copied()).toContain(cell);
+});
+
+test('8. Delete with undo', async () => {
+  await launch([completeHeater()]);
+  await deleteByMenu('Basement');
+  shows('No heaters yet');
+  await wait(4500);
+  expect(savedHeaters()).toEqual([]);
+  await press('button', 'Undo');
+  await wait(600);
+  expect(savedHeaters()).toEqual([completeHeater()]);
+});
+
+test('9. Data persists', async () => {
+  await launch([]);
+  for (const label of ['Attic', 'Garage']) {
+    await press('button', 'Add heater');
+    type('Label', label);
+    type('Location note', `In the ${label}`);
+    await press('button', 'Back');
+  }
+  await wait(600);
+  await restart();
+  ['Attic', 'Garage', 'In the Attic', 'In the Garage'].forEach(shows);
+});
+
+test('10. No network use', async () => {
+  const offline = jest.fn(() => {
+    throw new Error('Airplane mode');
+  });
+  for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket']) {
+    Object.defineProperty(global, name, { value: offline, configurable: true });
+  }
+  await launch([completeHeater()]);
+  for (const tab of ['Plan', 'Review', 'Settings', 'Rows', 'Export']) await press('tab', tab);
+  await press('button', 'Copy');
+  shows('Copied packet of 1 heater');
+  await press('radio', 'CSV');
+  await press('button', 'Share file');
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText(/could not/i)).toBeNull();
+  expect(offline).not.toHaveBeenCalled();
 });
 
 test('11. Empty Export screen', async () => {

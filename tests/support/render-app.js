@@ -1,21 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { Directory, File, Paths } from 'expo-file-system';
 import { renderRouter } from 'expo-router/testing-library';
 import { documentOf } from './heaters';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock(
-  'react-native-gesture-handler/ReanimatedSwipeable',
-  () =>
-    ({ children }) =>
-      children,
-);
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
-
 export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
-export const copied = () => require('expo-clipboard').setStringAsync.mock.lastCall[0];
+export const shows = (words) => expect(screen.getAllByText(words)[0]).toBeOnTheScreen();
+export const savedHeaters = () =>
+  JSON.parse(new File(Paths.document, 'notebook.json').textSync()).heaters;
+export const copied = () => setStringAsync.mock.lastCall[0];
 
 /** Without `heaters`, the app starts on whatever it last saved. */
 export async function launch(heaters) {
@@ -33,3 +26,14 @@ export async function press(role, name) {
 }
 
 export const type = (name, text) => fireEvent.changeText(screen.getByLabelText(name), text);
+
+/** As after a force-quit: nothing that is still waiting gets to run. */
+export async function restart() {
+  screen.unmount();
+  jest.clearAllTimers();
+  await launch();
+}
+
+export async function deleteByMenu(label) {
+  for (const name of [`Menu for ${label}`, 'Delete', 'Delete']) await press('button', name);
+}

@@ -1,16 +1,44 @@
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
-import { bareHeater } from '../../../tests/support/heaters';
+import { bareHeater, completeHeater } from '../../../tests/support/heaters';
 import { toCsv } from '.';
 
+const TEXT_COLUMNS = {
+  label: 'label',
+  location: 'locationNote',
+  check_date_note: 'checkDateNote',
+  clarity_note: 'clarityNote',
+  valve_hose_action: 'valveHoseAction',
+  follow_up: 'followUpNote',
+};
+
+test('the columns and their values are as documented', () => {
+  expect(toCsv([completeHeater()]).split('\r\n')).toEqual([
+    'label,location,check_date_note,clarity_level,clarity_note,valve_hose_action,follow_up,' +
+      'priority,readiness,status,sediment_score,sediment_band,plan_action',
+    'Basement,Behind the furnace,2026-03-01,clear,Two buckets drawn,' +
+      '"Closed drain valve, hose removed",Nothing to follow up,low,5,flushed,1,Routine check,' +
+      'Log routine check',
+  ]);
+});
+
 test('another parser reads back 13 cells, unchanged but for the guard, and none would run', () => {
-  const note = fc.string({ unit: fc.constantFrom(...'=+-@＝ \t\r\n",;aé') });
+  const text = fc.oneof(
+    fc.string({ unit: fc.constantFrom(...'=+-@＝＋－＠ \t\r\n",;\'aé') }),
+    fc.string({ unit: 'grapheme' }),
+  );
+  const fields = Object.fromEntries(Object.values(TEXT_COLUMNS).map((field) => [field, text]));
+  const heaters = fc.array(fc.record(fields).map(bareHeater), { maxLength: 4 });
   fc.assert(
-    fc.property(note, (clarityNote) => {
-      const records = parse(toCsv([bareHeater({ clarityNote })]), { record_delimiter: '\r\n' });
-      expect(records.map((record) => record.length)).toEqual([13, 13]);
-      expect([clarityNote, `'${clarityNote}`]).toContain(records[1][4]);
-      expect(records[1][4]).not.toMatch(/^\s*[-=+@＝]/);
+    fc.property(heaters, (rows) => {
+      const [header, ...records] = parse(toCsv(rows), { record_delimiter: '\r\n' });
+      expect([header, ...records].map(({ length }) => length)).toEqual([13, ...rows.map(() => 13)]);
+      const holds = (record, row) =>
+        Object.entries(TEXT_COLUMNS).every(([column, field]) =>
+          [row[field], `'${row[field]}`].includes(record[header.indexOf(column)]),
+        );
+      for (const row of rows) expect(records.some((record) => holds(record, row))).toBe(true);
+      for (const cell of records.flat()) expect(cell).not.toMatch(/^[\t\r\n]|^\s*[-=+@＝＋－＠]/);
     }),
     { seed: 1, numRuns: 500 },
   );

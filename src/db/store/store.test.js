@@ -1,0 +1,179 @@
+import * as fc from 'fast-check';
+import sortBy from 'lodash/sortBy';
+import { memoryFiles } from '../../../tests/support/memory-files';
+import { withJournal } from '../storage/journal';
+import { createSafeStorage } from '../storage/safe-storage';
+import { SAVE_DELAY_MS } from './autosave';
+import { deleteAllData, loadNotebook } from './disk-actions';
+import { addHeater, changeHeater, typeText } from './editor-actions';
+import { editorClosed, editorOpened } from './editor-slice';
+import { createStore } from './store';
+import { undoEnded } from './undo-slice';
+import { deleteHeater, fileHeaters, undo } from './undoable-actions';
+
+jest.useFakeTimers();
+
+const essentials = (heaters) =>
+  sortBy(heaters, 'id').map(({ id, label, clarityNote, valveHoseAction, status }) => ({
+    id,
+    label,
+    clarityNote,
+    valveHoseAction,
+    status,
+  }));
+const canBeFiled = (row) => [row.clarityNote, row.valveHoseAction].every((note) => note.trim());
+
+/** The app on one device. Its disk outlasts the process, and fails once `steps` have been taken. */
+class Device {
+  disk = {};
+  journal = new Map();
+  ids = 0;
+
+  constructor(inBrowser) {
+    this.inBrowser = inBrowser;
+  }
+
+  async start() {
+    jest.clearAllTimers();
+    this.steps = Infinity;
+    const files = createSafeStorage(
+      memoryFiles(this.disk, () => {
+        if (this.steps-- <= 0) throw new Error('The disk failed');
+      }),
+    );
+    const journal = () => ({
+      getItem: (key) => this.journal.get(key) ?? null,
+      setItem: (key, text) => this.journal.set(key, text),
+      removeItem: (key) => this.journal.delete(key),
+    });
+    this.store = createStore({
+      storage: this.inBrowser ? withJournal(files, journal) : files,
+      clearExports: () => undefined,
+      newId: () => `id-${this.ids++}`,
+      now: () => new Date(),
+    });
+    await this.store.dispatch(loadNotebook());
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  get rows() {
+    return essentials(this.store.getState().notebook.heaters);
+  }
+
+  typeInto(field, text) {
+    this.store.dispatch(typeText(field, text));
+    this.store.dispatch(editorClosed());
+  }
+}
+
+const update = (model, id, change) =>
+  (model.rows = model.rows.map((row) => (row.id === id ? { ...row, ...change } : row)));
+
+/** `model.onDisk` holds each state that a restart may find: the last saved, and any tried since. */
+const ACTIONS = {
+  add(model, app, { text }) {
+    const label = text.trim();
+    const blank = { clarityNote: '', valveHoseAction: '', status: 'draft' };
+    if (label && label.length <= 60) model.rows.push({ id: `id-${app.ids}`, label, ...blank });
+    app.store.dispatch(addHeater());
+    app.typeInto('label', text);
+  },
+  edit(model, app, { row, field, text }) {
+    if (!row) return;
+    app.store.dispatch(editorOpened({ id: row.id, origin: 'rows' }));
+    app.typeInto(field, text);
+    const refused = text.length > 280 || (row.status === 'filed' && !text.trim());
+    if (!refused) update(model, row.id, { [field]: text });
+  },
+  complete(model, app, { row }) {
+    for (const field of ['clarityNote', 'valveHoseAction']) {
+      ACTIONS.edit(model, app, { row, field, text: 'Seen' });
+    }
+  },
+  pickStatus(model, app, { row, status }) {
+    if (!row) return;
+    app.store.dispatch(changeHeater(row.id, { status }));
+    if (status !== 'filed' || canBeFiled(row)) update(model, row.id, { status });
+  },
+  fileAll(model, app) {
+    app.store.dispatch(fileHeaters(model.rows.map(({ id }) => id)));
+    for (const row of model.rows.filter((row) => row.status !== 'filed' && canBeFiled(row))) {
+      model.filed.push(row);
+      update(model, row.id, { status: 'filed' });
+    }
+  },
+  delete(model, app, { row }) {
+    if (!row) return;
+    app.store.dispatch(deleteHeater(row.id));
+    model.deleted.push(row);
+    model.rows = model.rows.filter((other) => other !== row);
+  },
+  undoDelete(model, app) {
+    app.store.dispatch(undo('deleted'));
+    model.rows.push(...model.deleted.splice(0));
+  },
+  undoFiling(model, app) {
+    app.store.dispatch(undo('filed'));
+    const before = new Map(model.filed.splice(0).map(({ id, status }) => [id, status]));
+    for (const { id, status } of model.rows) {
+      if (status === 'filed' && before.has(id)) update(model, id, { status: before.get(id) });
+    }
+  },
+  letUndoLapse(model, app) {
+    for (const kind of ['deleted', 'filed']) {
+      app.store.dispatch(undoEnded(kind));
+      model[kind] = [];
+    }
+  },
+  async deleteAll(model, app, { steps, fails }) {
+    app.steps = fails ? steps : Infinity;
+    if (await app.store.dispatch(deleteAllData())) {
+      Object.assign(model, { rows: [], deleted: [], filed: [], onDisk: [[]] });
+      expect([app.disk, app.journal.size]).toEqual([{}, 0]);
+    } else model.onDisk.push([], essentials(model.rows));
+  },
+  async save(model, app, { steps, fails }) {
+    app.steps = fails ? steps : Infinity;
+    await jest.advanceTimersByTimeAsync(SAVE_DELAY_MS);
+    // Until the app says "Not saved", the user takes everything to be saved.
+    if (app.store.getState().disk.failedWrites === 0) model.onDisk = [];
+    model.onDisk.push(essentials(model.rows));
+  },
+  async killAndRestart(model, app) {
+    await app.start();
+    expect(model.onDisk).toContainEqual(app.rows);
+    Object.assign(model, { rows: app.rows, deleted: [], filed: [], onDisk: [app.rows] });
+  },
+};
+
+const COMMON = ['add', 'add', 'edit', 'complete', 'save', 'save', 'save', 'killAndRestart'];
+const anyStep = fc.record({
+  action: fc.constantFrom(...Object.keys(ACTIONS), ...COMMON),
+  pick: fc.nat(9),
+  field: fc.constantFrom('clarityNote', 'valveHoseAction'),
+  text: fc.constantFrom('Loft', ' Flat 2 ', 'é\n"x"', '', ' ', 'x'.repeat(281)),
+  status: fc.constantFrom('draft', 'flushed', 'filed'),
+  fails: fc.boolean(),
+  steps: fc.nat(12),
+});
+
+test.each([
+  ['a device', false],
+  ['a browser', true],
+])('on %s, 1,000 random sequences agree with a plain model', async (_, inBrowser) => {
+  const sequence = fc.array(anyStep, { minLength: 5, maxLength: 40, size: 'max' });
+  await fc.assert(
+    fc.asyncProperty(sequence, async (steps) => {
+      const model = { rows: [], deleted: [], filed: [], onDisk: [[]] };
+      const app = new Device(inBrowser);
+      await app.start();
+      for (const step of [...steps, { action: 'killAndRestart' }]) {
+        const row = model.rows[step.pick % model.rows.length];
+        await ACTIONS[step.action](model, app, { ...step, row });
+        expect(app.rows).toEqual(essentials(model.rows));
+        expect(app.rows.filter((row) => row.status === 'filed' && !canBeFiled(row))).toEqual([]);
+      }
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});

@@ -1,0 +1,15 @@
+// For native code and measured layout, which Jest lacks. The browser tests use the real list and swipe.
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () =>
+    ({ children }) =>
+      children,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-sharing', () => ({
+  isAvailableAsync: jest.fn(async () => true),
+  shareAsync: jest.fn(async () => undefined),
+}));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));

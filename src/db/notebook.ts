@@ -7,7 +7,7 @@ export const EXPORT_FORMAT_NAMES = { packet: 'Packet', csv: 'CSV' } as const;
 export const NO_ADVICE =
   'This notebook records what you type. It gives no plumbing or safety advice, and a score is no guarantee of a heater’s condition.';
 
-export type ExportFormat = keyof typeof EXPORT_FORMAT_NAMES;
+type ExportFormat = keyof typeof EXPORT_FORMAT_NAMES;
 
 export interface Settings {
   packetTitle: string;

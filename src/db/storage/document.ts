@@ -9,7 +9,7 @@ import {
 } from '../heater';
 import { EXPORT_FORMAT_NAMES, type Notebook } from '../notebook';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 // Lengths are the editor's concern: a stored note is never refused for its size.
 const heaterSchema = v.object({

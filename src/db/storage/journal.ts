@@ -3,7 +3,7 @@ import { EMPTY_NOTEBOOK, type Notebook } from '../notebook';
 import { decode, encode } from './document';
 import type { NotebookStorage } from './types';
 
-export const JOURNAL_KEY = 'flush-planner.unsaved';
+const JOURNAL_KEY = 'flush-planner.unsaved';
 
 type SyncStore = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 

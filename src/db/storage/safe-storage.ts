@@ -3,7 +3,7 @@ import { decode, encode } from './document';
 import type { Files, LoadResult, NotebookStorage } from './types';
 
 export const MAIN = 'notebook.json';
-export const TEMPORARY = 'notebook.next.json';
+const TEMPORARY = 'notebook.next.json';
 export const PREVIOUS = 'notebook.previous.json';
 const NEWEST_FIRST = [TEMPORARY, MAIN, PREVIOUS];
 

@@ -3,7 +3,7 @@ import { compile, spell, symbolOf } from './patterns';
 import { tagGroup, type Term } from './terms';
 import { STEP_PATTERNS } from './vocabulary/step-patterns';
 
-export type StepState = 'done' | 'notDone';
+type StepState = 'done' | 'notDone';
 export type Steps = Partial<Record<ChecklistItem, StepState>>;
 
 const RULES = CHECKLIST_ITEMS.map((item) => {

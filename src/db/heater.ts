@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { countOf, fold, isBlank, lengthOf, oneLine } from './text';
 
 export const PRIORITY_NAMES = { low: 'Low', medium: 'Medium', high: 'High' } as const;
@@ -104,6 +105,11 @@ export function newHeater(id: string, now: string): Heater {
     updatedAt: now,
     dismissedHints: [],
   };
+}
+
+export function holdsOnlyLabel(heater: Heater): boolean {
+  const { id, label, createdAt, updatedAt } = heater;
+  return isEqual(heater, { ...newHeater(id, createdAt), label, updatedAt });
 }
 
 /** The heater after an edit; the same object if the edit changes nothing. */

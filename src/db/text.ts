@@ -1,11 +1,12 @@
-// Controls, zero-width and direction marks, fillers and variation selectors: all draw nothing.
+// Controls, zero-width and direction marks, fillers, variation selectors and tags: all draw nothing.
+// For a character class, under the `u` flag.
 export const INVISIBLE =
-  '\\u0000-\\u0008\\u000e-\\u001f\\u007f-\\u009f\\u00ad\\u061c\\u115f\\u1160\\u180e' +
+  '\\u0000-\\u0008\\u000e-\\u001f\\u007f-\\u009f\\u00ad\\u061c\\u115f\\u1160\\u180b-\\u180f' +
   '\\u200b-\\u200f\\u202a-\\u202e\\u2060-\\u206f\\u2800\\u3164\\ufeff\\uffa0' +
-  '\\u034f\\u17b4\\u17b5\\ufe00-\\ufe0f';
+  '\\u034f\\u17b4\\u17b5\\ufe00-\\ufe0f\\ufff9-\\ufffb\\u{1d173}-\\u{1d17a}\\u{e0000}-\\u{e0fff}';
 
-const VISIBLE = new RegExp(`[^\\s${INVISIBLE}]`);
-const UNSEEN_OR_ACCENT = new RegExp(`[${INVISIBLE}\\u0300-\\u036f]`, 'g');
+const VISIBLE = new RegExp(`[^\\s${INVISIBLE}]`, 'u');
+const UNSEEN_OR_ACCENT = new RegExp(`[${INVISIBLE}\\u0300-\\u036f]`, 'gu');
 const NOT_PLAIN_ASCII = /[^\n -_a-~]/;
 const ODD_SPACING = /^\s|\s$|\s\s|[^\S ]|\u0085/;
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
@@ -17,7 +18,9 @@ export function isBlank(text: string): boolean {
 
 /** Code points, with a letter and its separately typed accent counted as one. */
 export function lengthOf(text: string): number {
-  return text.normalize('NFC').replace(SURROGATE_PAIR, '.').length;
+  // Normalising splits a few letters in two, such as Hindi ज़.
+  const forms = [text, text.normalize('NFC')];
+  return Math.min(...forms.map((form) => form.replace(SURROGATE_PAIR, '.').length));
 }
 
 export function oneLine(text: string): string {

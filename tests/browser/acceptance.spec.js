@@ -58,9 +58,9 @@ for (const [name, fields, cell] of [
   test(name, async ({ page }) => {
     await launch(page, [completeHeater(fields)], '/export');
     await radio(page, 'Format', 'CSV').click();
-    const { text } = await download(page);
-    expect(text).toMatch(/^\ufefflabel,.*,sediment_score,sediment_band,plan_action\r\n/);
-    expect(text).toContain(cell);
+    const { text: csv } = await download(page);
+    expect(csv).toMatch(/^\ufefflabel,.*,sediment_score,sediment_band,plan_action\r\n/);
+    expect(csv).toContain(cell);
   });
 }
 

@@ -55,3 +55,12 @@ test('a refused copy offers Share, and never says Copied', async ({ page }) => {
   expect((await download(page, 'Share')).text).toBe(QUEUE_TEXT);
   await expect(page.getByText('Copied')).toBeHidden();
 });
+
+test('Export says when typing with an error is left out', async ({ page }) => {
+  await launch(page, [completeHeater()], '/settings');
+  await field(page, 'Packet title').fill('x'.repeat(61));
+  await openTab(page, 'Export');
+  await expect(page.getByRole('alert')).toContainText('The packet title has typing with an error');
+  await button(page, 'Show').click();
+  await expect(field(page, 'Packet title')).toHaveValue('x'.repeat(61));
+});

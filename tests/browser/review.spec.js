@@ -115,10 +115,31 @@ test('the filter holds the list to one field, and filed rows start collapsed', a
     ],
     '/review',
   );
-  await shows(page, 'Area protection not recorded on 2');
-  await radio(page, 'Filter by field', 'Location 1').click();
+  await shows(page, 'Area protection not recorded on 2 heaters\n1 filed with gaps, listed last');
+  await radio(page, 'Filter by field', 'Location (1)').click();
   await expect(page.getByTestId('review-card')).toHaveCount(1);
   await expect(card(page, 'B')).toBeVisible();
   await button(page, 'Show filed').click();
   await expect(card(page, 'C')).toBeVisible();
+});
+
+test('Next missing detail puts the caret after the text, and the list follows', async ({
+  page,
+}) => {
+  const labels = [...'ABCDEFGH'];
+  await launch(
+    page,
+    labels.map((label) => completeHeater({ label, valveHoseAction: 'done' })),
+    '/review',
+  );
+  await text(page, 'Valve or hose action').first().click();
+  for (const label of labels) {
+    await expect(field(page, 'Label')).toHaveValue(label);
+    await expect(field(page, 'Valve or hose action')).toBeFocused();
+    await page.keyboard.type(' by hose');
+    await expect(field(page, 'Valve or hose action')).toHaveValue('done by hose');
+    if (!isNarrow(page)) await expect(card(page, label)).toBeInViewport();
+    await button(page, 'Next missing detail').click();
+  }
+  await shows(page, 'No more missing details in this list');
 });

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import {
+  addHeater,
   button,
   clipboard,
   closeEditor,
@@ -110,13 +111,43 @@ test('a label of 60 Ws leaves the badge, chip and status in view', async ({ page
   }
 });
 
-test('the list keeps its place while a heater far down it is edited', async ({ page }) => {
-  const units = Array.from({ length: 60 }, (_, at) => completeHeater({ label: `Unit ${at + 1}` }));
-  await launch(page, units);
+const units = () =>
+  Array.from({ length: 60 }, (_, at) => completeHeater({ label: `Unit ${at + 1}` }));
+
+test('the list keeps its place through an edit, a delete and a change of tab', async ({ page }) => {
+  await launch(page, units());
   await rows(page).first().hover();
   await page.mouse.wheel(0, 2500);
   await openRow(page, 'Unit 30');
   await field(page, 'Location note').fill('Loft');
   await closeEditor(page);
-  await expect(text(rows(page), 'Loft')).toBeInViewport();
+  const edited = rows(page).getByRole('button', { name: 'Loft' });
+  await expect(edited).toBeFocused();
+  await deleteByMenu(page, 'Unit 31');
+  await expect(button(page, 'Undo')).toBeFocused();
+  await expect(edited).toBeInViewport();
+  await openTab(page, 'Plan');
+  await openTab(page, 'Rows');
+  await expect(edited).toBeInViewport();
+});
+
+test('Tab goes down a long list in the order shown', async ({ page }) => {
+  await launch(page, units());
+  await button(page, 'Menu for Unit 1').focus();
+  for (let unit = 2; unit <= 25; unit++) {
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(button(page, `Menu for Unit ${unit}`)).toBeFocused();
+    await expect(button(page, `Menu for Unit ${unit + 1}`)).toBeAttached();
+  }
+});
+
+test('a heater added under a filter, far down the list, comes into view', async ({ page }) => {
+  await launch(page, units());
+  await choose(page, 'Show:', 'Flushed');
+  await rows(page).first().hover();
+  await page.mouse.wheel(0, 2500);
+  await addHeater(page, 'Attic');
+  await closeEditor(page);
+  await expect(text(rows(page), 'Attic')).toBeInViewport();
 });

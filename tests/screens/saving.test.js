@@ -15,6 +15,10 @@ import {
 
 const namesIn = (folder) => new Directory(folder).list().map(({ name }) => name);
 
+function failOnce(...reads) {
+  for (const read of reads) jest.spyOn(File.prototype, read).mockRejectedValueOnce(new Error());
+}
+
 async function editLocation(text) {
   await launch([completeHeater()]);
   await press('button', 'Behind the furnace');
@@ -42,15 +46,23 @@ test('a failed write is shown, and made with the next change', async () => {
 });
 
 test('a read that fails offers Try again, and changes nothing', async () => {
-  jest.spyOn(File.prototype, 'text').mockRejectedValueOnce(new Error('Locked'));
+  failOnce('text', 'bytes');
   await launch([completeHeater()]);
   shows('Could not read the notebook');
   await press('button', 'Try again');
   shows('Basement');
 });
 
+test('a save that was cut in mid-character does not keep the notebook shut', async () => {
+  await launch([completeHeater()]);
+  new File(Paths.document, 'notebook.next.json').write(new Uint8Array([0x7b, 0x22, 0xe2, 0x80]));
+  failOnce('text');
+  await restart();
+  shows('Basement');
+});
+
 test('Start empty sets the unread notebook aside', async () => {
-  jest.spyOn(File.prototype, 'text').mockRejectedValueOnce(new Error('Locked'));
+  failOnce('text', 'bytes');
   await launch([completeHeater()]);
   await press('button', 'Start empty');
   await press('button', 'Add heater');

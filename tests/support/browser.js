@@ -92,15 +92,10 @@ export async function download(page, name = 'Share file') {
   return { name: file.suggestedFilename(), text: readFileSync(await file.path(), 'utf8') };
 }
 
-/** The labels of the rows on screen, top to bottom. The list reuses rows, so page order differs. */
 export const listedLabels = (page) =>
   rows(page)
     .getByRole('button', { name: /^Menu for / })
-    .evaluateAll((menus) =>
-      menus
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((menu) => menu.ariaLabel.replace('Menu for ', '')),
-    );
+    .evaluateAll((menus) => menus.map((menu) => menu.ariaLabel.replace('Menu for ', '')));
 
 export async function deleteByMenu(page, label) {
   await button(page, `Menu for ${label}`).click();

@@ -1,4 +1,4 @@
-// For native code and measured layout, which Jest lacks. The browser tests use the real list and swipe.
+// For native code and measured layout, which Jest lacks. The browser tests use the real swipe.
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock(
   'react-native-gesture-handler/ReanimatedSwipeable',
@@ -12,4 +12,12 @@ jest.mock('expo-sharing', () => ({
   isAvailableAsync: jest.fn(async () => true),
   shareAsync: jest.fn(async () => undefined),
 }));
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(900),
+    measureFirstChildLayout: sized(0),
+    measureItemLayout: sized(100),
+  };
+});

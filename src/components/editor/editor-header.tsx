@@ -29,7 +29,7 @@ function ReasonsLink({ heater, onPress }: { heater: Heater; onPress: () => void 
       <Text variant="smallStrong" tone="action" style={styles.shrink}>
         {[`Why ${assessed(heater).assessment.score}?`, ...counts.filter(Boolean)].join(' · ')}
       </Text>
-      <Icon name="expand" tone="action" size={18} />
+      <Icon name="below" tone="action" size={18} />
     </Touchable>
   );
 }
@@ -64,7 +64,7 @@ export function EditorHeader({ id, ownScreen, onShowReasons }: Props): ReactElem
         {ownScreen && <IconButton label="Back" icon="back" onPress={close} />}
         <ScoreBadge score={score} />
         <View ref={title} tabIndex={-1} collapsable={false} style={styles.title}>
-          <Text variant="strong" level={ownScreen ? 1 : 2} numberOfLines={2} style={styles.label}>
+          <Text variant="strong" level={ownScreen ? 1 : 2} style={styles.label}>
             {displayLabel(heater)}
           </Text>
           <BandChip band={band} />

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { editorClosed, editorOpened } from '@/db/store/editor-slice';
 import { useAppSelector, useAppStore } from '@/db/store/hooks';
-import { selectHeater } from '@/db/store/selectors';
+import { selectHasUnsavedTyping, selectHeater } from '@/db/store/selectors';
 import { NotFoundScreen } from '../shell/dead-ends';
 import { Page } from '../shell/page';
 import { useLayout } from '../ui/use-layout';
@@ -20,7 +20,14 @@ function EditorRoute({ linkedId }: { linkedId: string }): ReactElement {
   );
 
   const onArrive = useEffectEvent(() => {
-    if (openId !== linkedId) store.dispatch(editorOpened({ id: linkedId, origin: 'link' }));
+    if (openId === linkedId) return;
+    const open = (): unknown => store.dispatch(editorOpened({ id: linkedId, origin: 'link' }));
+    if (!selectHasUnsavedTyping(store.getState())) return void open();
+    // While the question stands, the route goes back to the heater that is being typed.
+    leave(() => {
+      open();
+      pushEditorScreen(linkedId);
+    });
   });
   // A swipe or the system's Back removes the screen without asking, so the question comes after.
   const onRemoved = useEffectEvent(() => {

@@ -1,16 +1,17 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform, type TextInput } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { FIELD_NAMES, isNeededToFile, textError, type TextField } from '@/db/heater';
 import { gapId } from '@/db/rules/gap-findings';
 import { changeHeater, typeText } from '@/db/store/editor-actions';
 import { fieldFocused, fieldLeft, focusRequested, typingPaused } from '@/db/store/editor-slice';
 import { applyFix } from '@/db/store/finding-actions';
-import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/db/store/hooks';
 import { selectHasUnsavedTyping, selectHeater } from '@/db/store/selectors';
 import { isBlank } from '@/db/text';
 import { Button } from '../ui/button';
 import { Field } from '../ui/field';
+import { moveCaret } from '../ui/focus';
 import { FieldSlot } from './field-slot';
 import { selectRemark } from './remarks';
 
@@ -52,8 +53,19 @@ export function NoteField({ id, field, next }: Props): ReactElement {
     return () => clearTimeout(timer);
   }, [dispatch, text, typing]);
 
+  // A phone ignores focus() until the field's screen is attached; autoFocus waits for that.
+  const store = useAppStore();
+  const [autoFocus] = useState(
+    () => Platform.OS !== 'web' && store.getState().editor?.focus.field === field,
+  );
+  function takeFocus(): void {
+    if (!input.current || input.current.isFocused()) return;
+    input.current.focus();
+    moveCaret(input.current, text.length);
+  }
+
   return (
-    <FieldSlot field={field} takeFocus={() => input.current?.focus()}>
+    <FieldSlot field={field} takeFocus={takeFocus}>
       <Field
         ref={input}
         label={FIELD_NAMES[field]}
@@ -61,6 +73,7 @@ export function NoteField({ id, field, next }: Props): ReactElement {
         value={text}
         error={error?.message}
         note={remark}
+        autoFocus={autoFocus}
         multiline={!next}
         onChangeText={(typed) => dispatch(typeText(field, typed))}
         onFocus={() => dispatch(fieldFocused(field))}

@@ -19,6 +19,10 @@ export function pushEditorScreen(id: string): void {
   router.navigate({ pathname: '/heater/[id]', params: { id } });
 }
 
+export function showEditorsTab(origin: EditorOrigin): void {
+  router.navigate(origin === 'review' ? '/review' : '/');
+}
+
 interface EditorRoutes {
   open: (id: string, field?: Field, tour?: Tour) => void;
   add: () => void;
@@ -42,7 +46,7 @@ export function useEditorRoutes(origin: EditorOrigin): EditorRoutes {
   // Typing that is to be kept may be in another tab's editor.
   const returnToTyping = useCallback(() => {
     const kept = store.getState().editor?.origin;
-    if (kept !== origin) router.navigate(kept === 'review' ? '/review' : '/');
+    if (kept && kept !== origin) showEditorsTab(kept);
   }, [origin, store]);
 
   const open = useCallback<EditorRoutes['open']>(

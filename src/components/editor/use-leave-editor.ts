@@ -21,7 +21,7 @@ export function useLeaveEditor(): Leave {
       ask({
         title: names ? 'Discard unsaved typing?' : 'Discard this heater?',
         message: names
-          ? `What you typed in the ${names} has an error, so it is not saved. Everything else is.`
+          ? `There is an error in the ${names}. Discarding goes back to the last text that could be saved.`
           : 'It cannot be stored until it has a valid label.',
         actions: [{ label: 'Discard', kind: 'danger', onPress: proceed }],
         cancel: {

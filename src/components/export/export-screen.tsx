@@ -15,6 +15,7 @@ import { EmptyState } from '../ui/empty-state';
 import { Text } from '../ui/text';
 import { RADIUS, READING_WIDTH, themedStyles } from '../ui/theme';
 import { TitleBar } from '../ui/title-bar';
+import { UnsavedNotice } from './unsaved-notice';
 
 const PREVIEW_ROWS = 10;
 const SCOPE_NAMES = { all: 'All rows', unfiled: 'Not Filed' };
@@ -44,6 +45,7 @@ export function ExportScreen(): ReactElement {
   return (
     <>
       <TitleBar title="Export" />
+      <UnsavedNotice />
       {fallback}
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.line}>

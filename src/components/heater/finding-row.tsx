@@ -21,13 +21,15 @@ interface Props {
 
 function scoreEffect({ scoreAfter }: Finding, score: number): string | null {
   if (scoreAfter === undefined) return null;
-  return scoreAfter === score ? `Score stays ${score}` : `Score ${score} → ${scoreAfter}`;
+  return scoreAfter === score ? `If fixed: still ${score}` : `If fixed: ${score} → ${scoreAfter}`;
 }
 
 export function FindingRow({ heaterId, score, finding, done, onGoTo }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { id, tier, field, message, fix } = finding;
   const tone = done ? 'good' : TIER_TONES[tier];
+  // A hint also goes when it is dismissed, or when the status changes.
+  const closed = tier === 'hint' ? 'Closed' : 'Done';
   const fixButton = fix && (
     <Button
       label={fix.label}
@@ -40,7 +42,7 @@ export function FindingRow({ heaterId, score, finding, done, onGoTo }: Props): R
       <Touchable onPress={() => onGoTo(field)} style={styles.words}>
         <View style={styles.topLine}>
           <Text variant="stamp" tone={tone}>
-            {done ? 'Done' : TIER_NAMES[tier]}
+            {done ? closed : TIER_NAMES[tier]}
           </Text>
           <Text variant="small" tone="muted">
             {(!done && scoreEffect(finding, score)) || '\u00a0'}

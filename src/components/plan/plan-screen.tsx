@@ -53,10 +53,11 @@ export function PlanScreen(): ReactElement {
         />
       ) : (
         <List
+          name="plan"
           data={queue}
-          keyExtractor={idOf}
+          keyOf={idOf}
           renderItem={renderRow}
-          ListHeaderComponent={<BandBar counts={countBands(queue)} />}
+          header={<BandBar counts={countBands(queue)} />}
         />
       )}
     </>

@@ -5,6 +5,7 @@ import type { AssessedHeater } from '@/db/rules/assess';
 import { explainReadiness, FULL_READINESS } from '@/db/rules/readiness';
 import { factsLine } from '@/db/rules/reasons';
 import { isBlank, oneLine } from '@/db/text';
+import { useFocusOnReturn } from '../editor/use-focus-on-return';
 import { BAND_TONES } from '../heater/tones';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -19,9 +20,10 @@ interface Props {
 export const QueueRow = memo(function QueueRow({ row, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const { heater, assessment } = row;
+  const opener = useFocusOnReturn(heater.id);
   const [rank, label, action] = queueLineParts(row);
   return (
-    <Touchable onPress={() => onOpen(heater.id)} style={styles.row} testID="queue-row">
+    <Touchable ref={opener} onPress={() => onOpen(heater.id)} style={styles.row} testID="queue-row">
       <View style={styles.lines}>
         <Text>
           <Text variant="figure" tone={BAND_TONES[assessment.band]}>

@@ -8,6 +8,7 @@ import { assessed, findingsOf } from '@/db/store/derived';
 import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
 import { selectHeater } from '@/db/store/selectors';
 import { fileHeaters } from '@/db/store/undoable-actions';
+import { useFocusOnReturn } from '../editor/use-focus-on-return';
 import { FindingRow } from '../heater/finding-row';
 import { HeaterSummary } from '../heater/heater-summary';
 import { useFindings } from '../heater/use-findings';
@@ -35,6 +36,7 @@ export const ReviewCard = memo(function ReviewCard({ listed, only, onGoTo }: Pro
   const { id } = listed;
   const heater = useAppSelector((state) => selectHeater(state, id)) ?? listed;
   const selected = useAppSelector(({ editor }) => editor?.id === id && editor.origin === 'review');
+  const opener = useFocusOnReturn(id);
   const { score, readiness, gaps } = assessed(heater).assessment;
 
   // A finding that was listed keeps its place once mended; a new one goes at the end.
@@ -53,7 +55,7 @@ export const ReviewCard = memo(function ReviewCard({ listed, only, onGoTo }: Pro
       style={[styles.card, selected && styles.selected]}
       testID="review-card"
     >
-      <Touchable onPress={() => onGoTo(id, standing[0]?.field)}>
+      <Touchable ref={opener} onPress={() => onGoTo(id, standing[0]?.field)}>
         <HeaterSummary heater={heater} />
       </Touchable>
       {[...findings.values()].map((finding, index) => (

@@ -15,11 +15,18 @@ import { ReviewSummary } from './review-summary';
 import { SectionHeader } from './section-header';
 import { useListedHeaters } from './use-listed-heaters';
 
-const keyOf = ({ type, id }: ReviewItem): string => `${type}:${id}`;
+const keyOf = ({ type, id }: { type: string; id: string }): string => `${type}:${id}`;
 const typeOf = ({ type }: ReviewItem): string => type;
 
 export function ReviewScreen(): ReactElement {
   const { open } = useEditorRoutes('review');
+  // The list follows "Next missing detail", but never moves a card that was just tapped.
+  const [tappedId, setTappedId] = useState<string>();
+  const openKey = useAppSelector(({ editor }) =>
+    editor?.origin === 'review' && editor.id !== tappedId
+      ? keyOf({ type: 'heater', id: editor.id })
+      : undefined,
+  );
   const filter = useAppSelector(({ view }) => view.reviewFilter);
   const field = filter === 'all' ? null : filter;
   const [showFiled, setShowFiled] = useState(false);
@@ -30,6 +37,7 @@ export function ReviewScreen(): ReactElement {
   const goTo = useCallback(
     (id: string, target?: Field) => {
       const ids = items.flatMap((item) => (item.type === 'heater' ? [item.id] : []));
+      setTappedId(id);
       open(id, target, { ids, field });
     },
     [field, items, open],
@@ -75,11 +83,13 @@ export function ReviewScreen(): ReactElement {
         />
       ) : (
         <List
+          name="review"
+          followed={openKey}
           data={items}
-          keyExtractor={keyOf}
-          getItemType={typeOf}
+          keyOf={keyOf}
+          typeOf={typeOf}
           renderItem={renderItem}
-          ListHeaderComponent={<ReviewSummary listed={listed} />}
+          header={<ReviewSummary listed={listed} />}
         />
       )}
     </SplitView>

@@ -7,7 +7,7 @@ import { tallyReview } from '@/db/rules/review';
 import { assessed } from '@/db/store/derived';
 import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
 import { viewChanged } from '@/db/store/view-slice';
-import { withCommas } from '@/db/text';
+import { countOf, withCommas } from '@/db/text';
 import { useReviewTally } from '../heater/use-review-tally';
 import { Choice } from '../ui/choice';
 import { Text } from '../ui/text';
@@ -33,8 +33,14 @@ export function ReviewSummary({ listed }: { listed: Heater[] }): ReactElement {
 
   const fields = GAP_FIELDS.filter((field) => shown.gapsByField[field] || field === filter);
   const unticked = CHECKLIST_ITEMS.filter((item) => shown.unticked[item]).map(
-    (item) => `${ITEM_SHORT_NAMES[item]} not recorded on ${withCommas(live.unticked[item] ?? 0)}`,
+    (item) =>
+      `${ITEM_SHORT_NAMES[item]} not recorded on ${countOf(live.unticked[item] ?? 0, 'heater')}`,
   );
+  const filedWithGaps = shown.total - shown.complete - shown.incomplete;
+  const remarks = [
+    ...unticked,
+    ...(filedWithGaps > 0 ? [`${withCommas(filedWithGaps)} filed with gaps, listed last`] : []),
+  ];
   const allComplete = live.complete === live.total;
 
   return (
@@ -57,7 +63,7 @@ export function ReviewSummary({ listed }: { listed: Heater[] }): ReactElement {
             ...Object.fromEntries(
               fields.map((field) => [
                 field,
-                `${FILTER_NAMES[field]} ${withCommas(live.gapsByField[field] ?? 0)}`,
+                `${FILTER_NAMES[field]} (${withCommas(live.gapsByField[field] ?? 0)})`,
               ]),
             ),
           }}
@@ -65,9 +71,9 @@ export function ReviewSummary({ listed }: { listed: Heater[] }): ReactElement {
           onChange={(reviewFilter) => dispatch(viewChanged({ reviewFilter }))}
         />
       )}
-      {unticked.length > 0 && (
+      {remarks.length > 0 && (
         <Text variant="small" tone="muted">
-          {unticked.join('\n')}
+          {remarks.join('\n')}
         </Text>
       )}
     </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { displayLabel } from '@/db/heater';
 import { useAppSelector } from '@/db/store/hooks';
 import { selectHeater } from '@/db/store/selectors';
+import { useFocusOnReturn } from '../editor/use-focus-on-return';
 import { HeaterSummary } from '../heater/heater-summary';
 import { useConfirmDelete } from '../heater/use-confirm-delete';
 import { IconButton } from '../ui/button';
@@ -22,6 +23,7 @@ export const HeaterRow = memo(function HeaterRow({ id, onOpen }: Props): ReactEl
   const confirmDelete = useConfirmDelete();
   const heater = useAppSelector((state) => selectHeater(state, id));
   const selected = useAppSelector(({ editor }) => editor?.id === id && editor.origin === 'rows');
+  const opener = useFocusOnReturn(id);
   // In a browser, the end of a mouse swipe also counts as a press.
   const swiping = useRef(false);
   if (!heater) return null;
@@ -42,6 +44,7 @@ export const HeaterRow = memo(function HeaterRow({ id, onOpen }: Props): ReactEl
     >
       <View style={[styles.row, selected && styles.selected]} testID="heater-row">
         <Touchable
+          ref={opener}
           aria-current={selected}
           onPress={() => swiping.current || onOpen(id)}
           style={styles.summary}

@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { STATUS_NAMES } from '@/db/heater';
 import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
 import { sameButForRow } from '@/db/store/list-equality';
@@ -26,18 +25,13 @@ export function RowsScreen(): ReactElement {
     editor?.origin === 'rows' ? editor.id : undefined,
   );
   const newId = useAppSelector(({ editor }) => (editor?.isNew ? editor.id : undefined));
-  // Edits to the open row are passed over, so the list does not reorder while it is being edited.
+  const asOpened = useAppSelector(({ editor }) => editor?.asOpened);
+  // Edits to the open row cannot move it, so they are passed over.
   const heaters = useAppSelector(selectHeaters, (a, b) => sameButForRow(a, b, openId));
   const ids = useMemo(
-    () => orderRows(heaters, sort, status, newId),
-    [heaters, newId, sort, status],
+    () => orderRows(heaters, sort, status, { newId, asOpened }),
+    [asOpened, heaters, newId, sort, status],
   );
-
-  const list = useRef<FlashListRef<string>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [sort, status]);
-  useEffect(() => {
-    if (newId) list.current?.scrollToOffset({ offset: 0 });
-  }, [newId]);
 
   const renderRow = useCallback(
     ({ item }: { item: string }) => <HeaterRow id={item} onOpen={open} />,
@@ -76,7 +70,14 @@ export function RowsScreen(): ReactElement {
           <Button label="Show all" onPress={() => dispatch(viewChanged({ statusFilter: 'all' }))} />
         </EmptyState>
       ) : (
-        <List ref={list} data={ids} keyExtractor={idOf} renderItem={renderRow} />
+        <List
+          name="rows"
+          arrangement={`${sort} ${status}`}
+          followed={newId}
+          data={ids}
+          keyOf={idOf}
+          renderItem={renderRow}
+        />
       )}
     </SplitView>
   );

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useLayout } from '../ui/use-layout';
 import { Page } from './page';
 import { COVERED } from './stacking';
@@ -23,6 +23,7 @@ export function TabsLayout(): ReactElement {
   return (
     <View style={[StyleSheet.absoluteFill, !inView && COVERED]}>
       <Tabs
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
         tabBar={(props) => <TabBar {...props} />}
         screenLayout={({ route, children }) => <TabPage name={route.name}>{children}</TabPage>}
         screenOptions={{ headerShown: false, tabBarPosition: roomy ? 'left' : 'bottom' }}

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { displayLabel, type Heater } from '@/db/heater';
 import { findGaps, nameGaps } from '@/db/rules/gaps';
@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
 import { UNDO_MS, undoEnded, type UndoKind } from '@/db/store/undo-slice';
 import { undo } from '@/db/store/undoable-actions';
 import { countOf, shorten } from '@/db/text';
+import { moveFocusTo } from '../ui/focus';
 import { Snackbar } from '../ui/snackbar';
 
 const ABOVE_TAB_BAR = 76;
@@ -23,14 +24,20 @@ function describe(kind: UndoKind, heaters: Heater[]): string {
 function UndoBar({ kind }: { kind: UndoKind }): ReactElement | null {
   const dispatch = useAppDispatch();
   const heaters = useAppSelector((state) => state.undo[kind]);
+  const button = useRef<View>(null);
   useEffect(() => {
     if (heaters.length === 0) return;
+    // The keyboard would cover the bar.
+    Keyboard.dismiss();
+    // The control that had the focus went with the heater, and 5 seconds is too short to look.
+    if (kind === 'deleted') moveFocusTo(button.current);
     const timer = setTimeout(() => dispatch(undoEnded(kind)), UNDO_MS);
     return () => clearTimeout(timer);
   }, [dispatch, heaters, kind]);
   if (heaters.length === 0) return null;
   return (
     <Snackbar
+      ref={button}
       message={describe(kind, heaters)}
       action={{ label: 'Undo', onPress: () => dispatch(undo(kind)) }}
     />

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { moveFocusTo } from './focus';
 import { Text } from './text';
 import { RADIUS, themedStyles } from './theme';
@@ -49,7 +49,8 @@ export function Choice<Value extends string>({
               ref={(view) => void (radios.current[option] = view)}
               role="radio"
               aria-checked={checked}
-              tabIndex={checked ? 0 : -1}
+              // On Android, a view that is out of the tab order cannot be clicked by a switch or key.
+              tabIndex={checked || Platform.OS !== 'web' ? 0 : -1}
               onPress={() => onChange(option)}
               onArrow={(by) => step(index, by)}
               style={[styles.option, !chips && styles.segment, checked && styles.checked]}

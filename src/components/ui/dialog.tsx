@@ -54,7 +54,7 @@ function Dialog({ question, onClose }: { question: Question; onClose: () => void
     >
       <View style={styles.scrim}>
         <View style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text variant="heading" level={2}>
               {title}
             </Text>

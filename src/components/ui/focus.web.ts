@@ -1,5 +1,9 @@
-import type { View } from 'react-native';
+import type { TextInput, View } from 'react-native';
 
 export function moveFocusTo(control: View | null | undefined): void {
-  control?.focus();
+  (control as HTMLElement | null | undefined)?.focus({ preventScroll: true });
+}
+
+export function moveCaret(input: TextInput, position: number): void {
+  (input as unknown as HTMLInputElement).setSelectionRange(position, position);
 }

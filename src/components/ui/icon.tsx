@@ -1,3 +1,4 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -20,6 +21,7 @@ import { useColors, type Tone } from './theme';
 const ICONS = {
   add: Plus,
   back: ChevronLeft,
+  below: ArrowDown,
   check: Check,
   close: X,
   copy: Copy,

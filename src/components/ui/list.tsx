@@ -1,20 +1,51 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { VirtualList, type VirtualListHandle, type VirtualListProps } from './virtual-list';
 
-// Left on, this holds the old first row in place and hides one that is added above it.
-const SCROLL_FREELY = { disabled: true };
 // Room to scroll the last row clear of Undo.
-const END_ROOM = { paddingBottom: 72 };
+const END_ROOM = 72;
 
-export function List<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactElement {
+/** What each list last showed. It is kept out here because a hidden tab is not mounted. */
+const places = new Map<string, { arrangement: string; first: number; last: number }>();
+
+type Content = 'data' | 'keyOf' | 'typeOf' | 'renderItem' | 'header';
+
+interface Props<Item> extends Pick<VirtualListProps<Item>, Content> {
+  name: string;
+  /** The sort and filter. A new one starts the list at the top. */
+  arrangement?: string;
+  /** When this key changes, its row is brought into view. */
+  followed?: string;
+}
+
+export function List<Item>({
+  name,
+  arrangement = '',
+  followed,
+  ...content
+}: Props<Item>): ReactElement {
+  const { data, keyOf } = content;
+  const list = useRef<VirtualListHandle>(null);
+  const place = places.get(name);
+  const first = place?.arrangement === arrangement ? place.first : 0;
+
+  const index = followed ? data.findIndex((item) => keyOf(item) === followed) : -1;
+  const listed = index >= 0;
+  const follow = useEffectEvent(() => {
+    const shown = places.get(name);
+    if (shown && (index < shown.first || index >= shown.last)) list.current?.scrollTo(index);
+  });
+  useEffect(() => {
+    if (listed) follow();
+  }, [followed, listed]);
+
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_FREELY}
-      contentContainerStyle={END_ROOM}
-      {...props}
+    <VirtualList
+      key={arrangement}
+      ref={list}
+      {...content}
+      endRoom={END_ROOM}
+      initialIndex={first < data.length ? first : 0}
+      onVisible={(top, last) => places.set(name, { arrangement, first: top, last })}
     />
   );
 }

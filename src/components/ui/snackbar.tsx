@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { Announcement } from './announcement';
 import { Text } from './text';
@@ -8,9 +8,11 @@ import { Touchable } from './touchable';
 interface Props {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Points at the action's button. */
+  ref?: Ref<View>;
 }
 
-export function Snackbar({ message, action }: Props): ReactElement {
+export function Snackbar({ message, action, ref }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.bar, !action && styles.untouchable]}>
@@ -18,7 +20,7 @@ export function Snackbar({ message, action }: Props): ReactElement {
         {message}
       </Announcement>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable ref={ref} onPress={action.onPress} style={styles.action}>
           <Text variant="strong" tone="sheet" style={styles.actionLabel}>
             {action.label}
           </Text>

@@ -12,7 +12,7 @@ export function showToast(message: string): void {
   Toast.show({ text1: message });
 }
 
-/** Toasts come at the top, clear of the keyboard and of Undo. */
+/** Toasts come over the title, clear of the keyboard and of Undo. */
 export function ToastHost(): ReactElement {
-  return <Toast config={CONFIG} swipeable={false} topOffset={useSafeAreaInsets().top + 72} />;
+  return <Toast config={CONFIG} swipeable={false} topOffset={useSafeAreaInsets().top + 10} />;
 }

@@ -10,6 +10,6 @@ interface Layout {
 }
 
 export function useLayout(): Layout {
-  const { width, height } = useWindowDimensions();
-  return { split: width >= 760, roomy: width >= 1100, short: height < 440 };
+  const { width, height, fontScale } = useWindowDimensions();
+  return { split: width >= 760, roomy: width >= 1100, short: height < 440 * fontScale };
 }

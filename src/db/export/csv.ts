@@ -23,7 +23,7 @@ const COLUMNS: Record<string, (row: AssessedHeater) => string | number> = {
 };
 
 // Papa's own pattern misses cells that span lines, and signs that follow white space.
-const COULD_RUN = new RegExp(`^(?:[\\t\\r\\n]|[\\s${INVISIBLE}]*[-=+@＝＋－＠])`);
+const COULD_RUN = new RegExp(`^(?:[\\t\\r\\n]|[\\s${INVISIBLE}]*[-=+@＝＋－＠])`, 'u');
 
 // Spreadsheets in some countries split on these too, which would expose a formula in mid-cell.
 const hasOtherSeparator = (cell: unknown): boolean => /[;\t]/.test(String(cell));

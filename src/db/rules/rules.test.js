@@ -10,7 +10,7 @@ import { reviewSections } from './review';
 const EMPTIED = {
   checkDateNote: '',
   locationNote: ' ',
-  clarityNote: '\u200b',
+  clarityNote: '\u200b\u{e0020}',
   valveHoseAction: '',
   followUpNote: '',
 };

@@ -13,7 +13,11 @@ const files: Files = {
       .list()
       .map(({ name }) => name)
       .filter((name) => name.startsWith('notebook.')),
-  read: (name) => fileNamed(name).text(),
+  // iOS refuses text that was cut in mid-character. Such a file is damaged, not unreadable.
+  read: (name) =>
+    fileNamed(name)
+      .text()
+      .catch(async () => new TextDecoder().decode(await fileNamed(name).bytes())),
   write: async (name, text) => fileNamed(name).write(text),
   move: async (from, to) => fileNamed(from).moveSync(fileNamed(to), { overwrite: true }),
   remove: async (name) => fileNamed(name).delete(),

@@ -46,6 +46,15 @@ test('a damaged file is kept aside and the last good copy opens', async () => {
   expect(disk['notebook.set-aside-1.json']).toBe('{"vers');
 });
 
+test('a power cut that empties every recent file leaves an older copy', async () => {
+  const disk = { [MAIN]: encode(OLD) };
+  const storage = storageOn(disk);
+  await storage.load();
+  for (let saves = 0; saves < 5; saves++) await storage.save(NEW);
+  for (const name of Object.keys(disk)) if (disk[name] === encode(NEW)) disk[name] = '';
+  expect((await storageOn(disk).load()).notebook).toEqual(OLD);
+});
+
 test('a newer format is left as it is', async () => {
   const disk = { [MAIN]: '{"version":2}' };
   expect(await storageOn(disk).load()).toEqual({ kind: 'newer' });

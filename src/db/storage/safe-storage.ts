@@ -5,7 +5,10 @@ import type { Files, LoadResult, NotebookStorage } from './types';
 export const MAIN = 'notebook.json';
 const TEMPORARY = 'notebook.next.json';
 export const PREVIOUS = 'notebook.previous.json';
-const NEWEST_FIRST = [TEMPORARY, MAIN, PREVIOUS];
+// Nothing forces a write to disk, so a power cut can empty every file of the last few seconds.
+const SETTLED = 'notebook.settled.json';
+const SETTLING_MS = 60_000;
+const NEWEST_FIRST = [TEMPORARY, MAIN, PREVIOUS, SETTLED];
 
 function unusedAsideName(taken: string[]): string {
   for (let number = 1; ; number++) {
@@ -18,12 +21,21 @@ function unusedAsideName(taken: string[]): string {
 export function createSafeStorage(files: Files): NotebookStorage {
   let toSetAside: string[] = [];
   let temporaryIsWhole = false;
+  const writtenAt = { main: 0, previous: 0 };
   let queue: Promise<unknown> = Promise.resolve();
 
   function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = queue.then(task);
     queue = result.catch(() => undefined);
     return result;
+  }
+
+  async function retireMain(names: string[]): Promise<void> {
+    if (names.includes(PREVIOUS) && Date.now() - writtenAt.previous > SETTLING_MS) {
+      await files.move(PREVIOUS, SETTLED);
+    }
+    await files.move(MAIN, PREVIOUS);
+    writtenAt.previous = writtenAt.main;
   }
 
   async function finishPendingMoves(): Promise<void> {
@@ -35,8 +47,9 @@ export function createSafeStorage(files: Files): NotebookStorage {
     if (!temporaryIsWhole) return;
     const names = await files.list();
     if (names.includes(TEMPORARY)) {
-      if (names.includes(MAIN)) await files.move(MAIN, PREVIOUS);
+      if (names.includes(MAIN)) await retireMain(names);
       await files.move(TEMPORARY, MAIN);
+      writtenAt.main = Date.now();
     }
     temporaryIsWhole = false;
   }
@@ -47,7 +60,7 @@ export function createSafeStorage(files: Files): NotebookStorage {
     let found: { name: string; notebook: Notebook } | undefined;
     for (const name of NEWEST_FIRST.filter((copy) => names.includes(copy))) {
       // Main is checked even behind a whole temporary file, as it is about to become the backup.
-      if (found && name === PREVIOUS) break;
+      if (found && name !== MAIN) break;
       const copy = decode(await files.read(name));
       if (copy.kind === 'newer') return copy;
       if (copy.kind === 'damaged') damaged.push(name);

@@ -1,5 +1,6 @@
 import omit from 'lodash/omit';
 import {
+  holdsOnlyLabel,
   keysOf,
   newHeater,
   storedText,
@@ -16,12 +17,15 @@ import { editorChanged, editorOpened } from './editor-slice';
 import { heaterRemoved, heatersSaved } from './notebook-reducer';
 import { selectHeater, selectHeaters } from './selectors';
 import type { Thunk } from './store';
+import { viewChanged } from './view-slice';
 
 /** Returns false if the notebook is full. */
 export const addHeater =
   (): Thunk<boolean> =>
   (dispatch, getState, { newId, now }) => {
     if (selectHeaters(getState()).length >= MAX_HEATERS) return false;
+    // A filter could hide the new heater, which would look as if it had not been saved.
+    dispatch(viewChanged({ statusFilter: 'all' }));
     const unstored = newHeater(newId(), now().toISOString());
     dispatch(editorOpened({ id: unstored.id, origin: 'rows', field: 'label', unstored }));
     return true;
@@ -32,7 +36,9 @@ export const putHeater =
   (heater: Heater): Thunk =>
   (dispatch, getState) => {
     const { editor } = getState();
-    if (heater === selectHeater(getState(), heater.id)) return;
+    const before = selectHeater(getState(), heater.id);
+    if (heater === before) return;
+    if (editor?.id === heater.id && !editor.asOpened) dispatch(editorChanged({ asOpened: before }));
     if (editor?.id === heater.id && isBlank(heater.label)) {
       dispatch(editorChanged({ unstored: heater }));
       if (!editor.unstored) dispatch(heaterRemoved(heater.id));
@@ -48,20 +54,23 @@ export const typeText =
     const { editor } = getState();
     const heater = editor && selectHeater(getState(), editor.id);
     if (!editor || !heater) return;
-    const beforeTyping =
-      editor.beforeTyping?.field === field ? editor.beforeTyping : { field, value: heater[field] };
+    const stored = heater[field];
+    const { value: before, longest: soFar } =
+      editor.beforeTyping?.field === field ? editor.beforeTyping : { value: stored, longest: '' };
+    const longest = stored.length > soFar.length ? stored : soFar;
     dispatch(
       editorChanged({
         typed: { ...editor.typed, [field]: text },
-        beforeTyping,
+        beforeTyping: { field, value: before, longest },
         atLastPause: editor.atLastPause ?? heater,
       }),
     );
     const error = textError(field, text, heater.status);
     if (error?.cause === 'too-long') return;
     // A required field that is emptied goes back to what it held, not to the last letter left.
-    const value = error ? beforeTyping.value : storedText(field, text);
-    if (error && isBlank(value) && heater.status === 'filed') return;
+    // A first label that is being retyped stays too, if other details would go with it.
+    const kept = isBlank(before) && !holdsOnlyLabel(heater) ? longest : before;
+    const value = error ? kept : storedText(field, text);
     dispatch(putHeater(withChange(heater, { [field]: value }, now().toISOString())));
   };
 
@@ -82,6 +91,9 @@ export const changeHeater =
     }
     const changed = withChange(heater, { ...nowValid, ...change }, now().toISOString());
     const filingRefused = status === 'filed' && filingRefusal(changed) !== null;
-    if (editor?.id === id) dispatch(editorChanged({ typed, filingRefused, atLastPause: null }));
+    if (editor?.id === id) {
+      // On a phone the text field keeps the focus through a tap, but its spell of typing is over.
+      dispatch(editorChanged({ typed, filingRefused, beforeTyping: null, atLastPause: null }));
+    }
     if (!filingRefused) dispatch(putHeater(changed));
   };

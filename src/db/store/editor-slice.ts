@@ -21,10 +21,12 @@ export interface EditorState {
   isNew: boolean;
   /** A new heater, until it has a label and can be stored. */
   unstored: Heater | null;
+  /** The heater before its first edit, which holds its place in Rows. */
+  asOpened: Heater | null;
   /** What the text fields show, valid or not. */
   typed: Partial<Record<TextField, string>>;
-  /** The focused field's stored value before this spell of typing. */
-  beforeTyping: { field: TextField; value: string } | null;
+  /** The focused field's stored value before this spell of typing, and its longest since. */
+  beforeTyping: { field: TextField; value: string; longest: string } | null;
   /** The heater as of the last pause in typing; hints are read from this. */
   atLastPause: Heater | null;
   /** `request` goes up each time that the editor should move the focus to `field`. */
@@ -50,6 +52,7 @@ export const editorSlice = createSlice({
       return {
         isNew: unstored !== null,
         unstored,
+        asOpened: null,
         typed: {},
         beforeTyping: null,
         atLastPause: null,

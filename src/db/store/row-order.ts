@@ -10,16 +10,23 @@ const RANKS: Record<RowSort, (row: AssessedHeater) => number> = {
   edited: ({ heater }) => Date.parse(heater.updatedAt),
 };
 
-/** The ids that Rows lists. `newId`, a heater being added, goes first whatever the filter. */
+interface Editing {
+  /** A heater being added goes first. */
+  newId?: string;
+  /** A heater being edited is placed as it was before. */
+  asOpened?: Heater | null;
+}
+
+/** The ids that Rows lists. */
 export function orderRows(
   heaters: readonly Heater[],
   sort: RowSort,
   status: Status | 'all',
-  newId: string | undefined,
+  { newId, asOpened }: Editing = {},
 ): string[] {
-  const shown = heaters.filter(
-    (heater) => heater.id !== newId && (status === 'all' || heater.status === status),
-  );
+  const shown = heaters
+    .map((heater) => (heater.id === asOpened?.id ? asOpened : heater))
+    .filter((heater) => heater.id !== newId && (status === 'all' || heater.status === status));
   const ids = orderBy(shown.map(assessed), RANKS[sort]).map(({ heater }) => heater.id);
   return newId && heaters.some(({ id }) => id === newId) ? [newId, ...ids] : ids;
 }

@@ -1,5 +1,4 @@
-import isEqual from 'lodash/isEqual';
-import { keysOf, newHeater, textError, type Heater, type TextField } from '../heater';
+import { holdsOnlyLabel, keysOf, textError, type Heater, type TextField } from '../heater';
 import { isBlank } from '../text';
 import { labelKeyOf } from './derived';
 import { positionOf } from './positions';
@@ -34,7 +33,5 @@ export function selectHasUnsavedTyping(state: RootState): boolean {
   const { editor } = state;
   if (!editor) return false;
   if (selectUnsavedFields(state, editor.id).length > 0) return true;
-  if (!editor.unstored) return false;
-  const { id, createdAt } = editor.unstored;
-  return !isEqual({ ...editor.unstored, updatedAt: createdAt }, newHeater(id, createdAt));
+  return editor.unstored !== null && !holdsOnlyLabel(editor.unstored);
 }

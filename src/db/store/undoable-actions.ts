@@ -1,4 +1,5 @@
 import { withChange, type Heater } from '../heater';
+import { changeHeater } from './editor-actions';
 import { editorClosed } from './editor-slice';
 import { heaterRemoved, heatersRestored, heatersSaved, isStorable } from './notebook-reducer';
 import { selectHeaters } from './selectors';
@@ -15,6 +16,15 @@ export const deleteHeater =
     dispatch(undoOffered({ kind: 'deleted', heaters: [heater] }));
   };
 
+/** A new status changes which typing is valid, so the open editor takes it in as it does a tap. */
+const saveStatuses =
+  (heaters: Heater[]): Thunk =>
+  (dispatch, getState) => {
+    dispatch(heatersSaved(heaters));
+    const open = heaters.find(({ id }) => id === getState().editor?.id);
+    if (open) dispatch(changeHeater(open.id, {}));
+  };
+
 /** Files those of the heaters that can be filed. */
 export const fileHeaters =
   (ids: string[]): Thunk =>
@@ -27,7 +37,7 @@ export const fileHeaters =
         wanted.has(heater.id) && heater.status !== 'filed' && isStorable(filed(heater), heater),
     );
     if (heaters.length === 0) return;
-    dispatch(heatersSaved(heaters.map(filed)));
+    dispatch(saveStatuses(heaters.map(filed)));
     dispatch(undoOffered({ kind: 'filed', heaters }));
   };
 
@@ -44,5 +54,5 @@ export const undo =
       const status = statuses.get(heater.id);
       return status && heater.status === 'filed' ? [{ ...heater, status }] : [];
     });
-    dispatch(heatersSaved(reopened));
+    dispatch(saveStatuses(reopened));
   };

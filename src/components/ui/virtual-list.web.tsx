@@ -1,0 +1,49 @@
+import { useVirtualizer } from '@tanstack/react-virtual';
+import { useCallback, useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
+import type { VirtualListProps } from './virtual-list';
+
+const USUAL_ROW_HEIGHT = 100;
+const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto' } as const;
+const ROW = { position: 'absolute', left: 0, right: 0 } as const;
+
+/**
+ * FlashList reuses rows out of page order, which scrambles Tab and screen readers in a browser.
+ * Here the header is row 0, so each item's row is its index plus one.
+ */
+export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): ReactElement {
+  const { data, keyOf, initialIndex } = props;
+  const scroller = useRef<HTMLDivElement>(null);
+  // eslint-disable-next-line react-hooks/incompatible-library -- Nothing here is memoised on it.
+  const rows = useVirtualizer({
+    count: data.length + 1,
+    getScrollElement: () => scroller.current,
+    getItemKey: useCallback((row: number) => (row ? keyOf(data[row - 1]!) : ''), [data, keyOf]),
+    estimateSize: () => USUAL_ROW_HEIGHT,
+    initialOffset: initialIndex && (initialIndex + 1) * USUAL_ROW_HEIGHT,
+    paddingEnd: props.endRoom,
+    overscan: 2,
+  });
+  useEffect(() => {
+    const { range } = rows;
+    if (range) props.onVisible(Math.max(range.startIndex - 1, 0), range.endIndex - 1);
+  });
+  useImperativeHandle(ref, () => ({
+    scrollTo: (index) => rows.scrollToIndex(index + 1, { align: 'start' }),
+  }));
+  return (
+    <div ref={scroller} style={SCROLLER}>
+      <div style={{ position: 'relative', height: rows.getTotalSize() }}>
+        {rows.getVirtualItems().map(({ key, index, start }) => (
+          <div
+            key={key}
+            ref={rows.measureElement}
+            data-index={index}
+            style={{ ...ROW, top: start }}
+          >
+            {index === 0 ? props.header : props.renderItem({ item: data[index - 1]! })}
+          </div>
+        ))}
+      </div>
+    </div>
+  );
+}

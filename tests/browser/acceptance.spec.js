@@ -5,6 +5,7 @@ import {
   clipboard,
   download,
   field,
+  holdTime,
   launch,
   openRow,
   openTab,
@@ -67,10 +68,12 @@ for (const [name, fields, cell] of [
 test('8. Delete with undo', async ({ page }) => {
   await launch(page, [completeHeater()]);
   await openRow(page, 'Basement');
+  await holdTime(page);
   await button(page, 'Delete heater').click();
   await button(page, 'Delete').click();
   await shows(page, 'No heaters yet');
   await button(page, 'Undo').click();
+  await page.clock.resume();
   await shows(page, 'Basement');
   await restart(page);
   expect(await savedHeaters(page, 'Basement')).toEqual([completeHeater()]);

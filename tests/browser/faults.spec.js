@@ -6,6 +6,7 @@ import {
   button,
   closeEditor,
   field,
+  holdTime,
   launch,
   launchWithFiles,
   openRow,
@@ -114,12 +115,11 @@ test('a render error shows the way back, and the last edit is kept', async ({ pa
 });
 
 test('Delete all data, with a save pending, leaves no heater and no file', async ({ page }) => {
-  await page.clock.install();
   await launch(page, [completeHeater()], '/settings');
   await field(page, 'Type DELETE to confirm').fill('DELET');
   await expect(button(page, 'Delete all data')).toBeDisabled();
   await field(page, 'Type DELETE to confirm').fill('DELETE');
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await holdTime(page);
   await field(page, 'Packet title').fill('Pending');
   await button(page, 'Delete all data').click();
   await page.clock.resume();

@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import {
   button,
   field,
+  holdTime,
   isNarrow,
   launch,
   openRow,
@@ -98,6 +99,7 @@ test('filing says what stops it, names what is left, and can be undone', async (
   await expect(page.getByRole('img', { name: '2 heaters with missing details' })).toBeVisible();
   await expect(button(card(page, 'A'), 'Mark filed')).toBeDisabled();
   await shows(page, 'Cannot be filed while the flush clarity note is empty.');
+  await holdTime(page);
   await button(card(page, 'B'), 'Mark filed').click();
   await shows(page, 'Filed “B” without its location note');
   await expect(page.getByRole('img', { name: '1 heater with missing details' })).toBeVisible();

@@ -6,6 +6,7 @@ import {
   closeEditor,
   deleteByMenu,
   field,
+  holdTime,
   launch,
   listedLabels,
   openRow,
@@ -76,8 +77,8 @@ test('a swipe asks to delete, and does not open the row', async ({ page }) => {
 });
 
 test('Undo survives a second delete and another toast', async ({ page }) => {
-  await page.clock.install();
   await launch(page, queueHeaters());
+  await holdTime(page);
   await deleteByMenu(page, 'Ten');
   await deleteByMenu(page, 'Six');
   await openTab(page, 'Plan');
@@ -85,6 +86,7 @@ test('Undo survives a second delete and another toast', async ({ page }) => {
   await shows(page, 'Copied 1 action');
   await shows(page, 'Deleted 2 heaters');
   await button(page, 'Undo').click();
+  await page.clock.resume();
   await restart(page);
   const saved = await savedHeaters(page, 'Ten');
   expect(saved).toEqual(expect.arrayContaining(queueHeaters()));
@@ -93,6 +95,7 @@ test('Undo survives a second delete and another toast', async ({ page }) => {
 test('deleting from the editor goes back to the list, with Undo showing', async ({ page }) => {
   await launch(page, queueHeaters());
   await openRow(page, 'Six');
+  await holdTime(page);
   await button(page, 'Delete heater').click();
   await button(page, 'Delete').click();
   await lists(page, ['Ten', 'Three', 'Done']);

@@ -75,9 +75,15 @@ export const closeEditor = (page) => button(page, isNarrow(page) ? 'Back' : 'Clo
 
 /** The heaters in the saved document, once the app has written `words` to it. */
 export async function savedHeaters(page, words) {
-  const saved = async () => (await storedFiles(page))['notebook.json'] ?? '';
-  await expect.poll(saved).toContain(words);
-  return JSON.parse(await saved()).heaters;
+  let saved;
+  const read = async () => (saved = (await storedFiles(page))['notebook.json'] ?? '');
+  await expect.poll(read).toContain(words);
+  return JSON.parse(saved).heaters;
+}
+
+/** Stops the page's timers, so that a slow machine cannot outlast Undo or a pending save. */
+export async function holdTime(page) {
+  await page.clock.pauseAt(Date.now() + 60_000);
 }
 
 export async function restart(page) {

@@ -4,12 +4,12 @@ import { displayLabel, type Heater } from '@/db/heater';
 import { assessed } from '@/db/store/derived';
 import { editorClosed } from '@/db/store/editor-slice';
 import { useAppSelector, useAppStore } from '@/db/store/hooks';
-import { selectHeater } from '@/db/store/selectors';
 import { countOf } from '@/db/text';
 import { BandChip } from '../heater/band-chip';
 import { ScoreBadge } from '../heater/score-badge';
 import { useConfirmDelete } from '../heater/use-confirm-delete';
 import { useFindings } from '../heater/use-findings';
+import { useHeaterOutline } from '../heater/use-heater-outline';
 import { IconButton } from '../ui/button';
 import { moveFocusTo } from '../ui/focus';
 import { Icon } from '../ui/icon';
@@ -20,7 +20,7 @@ import { useLeaveEditor } from './use-leave-editor';
 
 function ReasonsLink({ heater, onPress }: { heater: Heater; onPress: () => void }): ReactElement {
   const styles = useStyles();
-  const findings = useFindings(heater);
+  const findings = useFindings(heater.id);
   const hints = findings.filter(({ tier }) => tier === 'hint').length;
   const gaps = findings.length - hints;
   const counts = [gaps > 0 && `${gaps} missing`, hints > 0 && countOf(hints, 'hint')];
@@ -46,7 +46,7 @@ export function EditorHeader({ id, ownScreen, onShowReasons }: Props): ReactElem
   const store = useAppStore();
   const leave = useLeaveEditor();
   const confirmDelete = useConfirmDelete();
-  const heater = useAppSelector((state) => selectHeater(state, id));
+  const heater = useHeaterOutline(id);
   const stored = useAppSelector(({ editor }) => !editor?.unstored);
   const title = useRef<View>(null);
 

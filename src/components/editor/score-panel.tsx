@@ -1,22 +1,23 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Heater } from '@/db/heater';
 import { scoreTerms } from '@/db/rules/reasons';
 import { assessed } from '@/db/store/derived';
 import { focusRequested } from '@/db/store/editor-slice';
-import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
-import { selectHeater } from '@/db/store/selectors';
+import { useAppDispatch } from '@/db/store/hooks';
 import { FindingRow } from '../heater/finding-row';
 import { useFindings } from '../heater/use-findings';
+import { useHeaterOutline } from '../heater/use-heater-outline';
 import { Text } from '../ui/text';
 import { themedStyles } from '../ui/theme';
 
-const Reasons = memo(function Reasons({ heater }: { heater: Heater }): ReactElement {
+export function ScorePanel({ id }: { id: string }): ReactElement | null {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const heater = useHeaterOutline(id);
+  const findings = useFindings(id);
+  if (!heater) return null;
   const row = assessed(heater);
   const { score, nextAction } = row.assessment;
-  const findings = useFindings(heater);
   return (
     <View style={styles.panel} testID="score-panel">
       <View style={styles.section}>
@@ -47,7 +48,7 @@ const Reasons = memo(function Reasons({ heater }: { heater: Heater }): ReactElem
         {findings.map((finding) => (
           <FindingRow
             key={finding.id}
-            heaterId={heater.id}
+            heaterId={id}
             score={score}
             finding={finding}
             onGoTo={(field) => dispatch(focusRequested(field))}
@@ -56,12 +57,6 @@ const Reasons = memo(function Reasons({ heater }: { heater: Heater }): ReactElem
       </View>
     </View>
   );
-});
-
-export function ScorePanel({ id }: { id: string }): ReactElement | null {
-  // A typed letter is drawn first, and the panel catches up.
-  const heater = useDeferredValue(useAppSelector((state) => selectHeater(state, id)));
-  return heater ? <Reasons heater={heater} /> : null;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -12,6 +12,7 @@ import { useFocusOnReturn } from '../editor/use-focus-on-return';
 import { FindingRow } from '../heater/finding-row';
 import { HeaterSummary } from '../heater/heater-summary';
 import { useFindings } from '../heater/use-findings';
+import { useHeaterOutline } from '../heater/use-heater-outline';
 import { Button } from '../ui/button';
 import { NeverShrinks } from '../ui/never-shrinks';
 import { Text } from '../ui/text';
@@ -34,14 +35,15 @@ export const ReviewCard = memo(function ReviewCard({ listed, only, onGoTo }: Pro
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { id } = listed;
-  const heater = useAppSelector((state) => selectHeater(state, id)) ?? listed;
+  const heater = useHeaterOutline(id) ?? listed;
+  const changed = useAppSelector((state) => selectHeater(state, id) !== listed);
   const selected = useAppSelector(({ editor }) => editor?.id === id && editor.origin === 'review');
   const opener = useFocusOnReturn(id);
   const { score, readiness, gaps } = assessed(heater).assessment;
 
   // A finding that was listed keeps its place once mended; a new one goes at the end.
   const isShown = ({ field }: Finding): boolean => !only || field === only;
-  const standing = useFindings(heater).filter(isShown);
+  const standing = useFindings(id).filter(isShown);
   const findings = new Map(
     [...findingsOf(listed).filter(isShown), ...standing].map((finding) => [finding.id, finding]),
   );
@@ -51,7 +53,7 @@ export const ReviewCard = memo(function ReviewCard({ listed, only, onGoTo }: Pro
   return (
     <NeverShrinks
       since={listed}
-      changed={heater !== listed}
+      changed={changed}
       style={[styles.card, selected && styles.selected]}
       testID="review-card"
     >

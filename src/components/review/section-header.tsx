@@ -4,7 +4,7 @@ import type { AssessedHeater } from '@/db/rules/assess';
 import type { ReviewSection } from '@/db/rules/review';
 import { assessed } from '@/db/store/derived';
 import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
-import { sameFindings } from '@/db/store/list-equality';
+import { sameStandings } from '@/db/store/equality';
 import { selectHeaters } from '@/db/store/selectors';
 import { fileHeaters } from '@/db/store/undoable-actions';
 import { withCommas } from '@/db/text';
@@ -20,7 +20,7 @@ const TITLES: Record<ReviewSection, string> = {
 
 function FileFlushedButton({ rows }: { rows: AssessedHeater[] }): ReactElement | null {
   const dispatch = useAppDispatch();
-  const heaters = useAppSelector(selectHeaters, sameFindings);
+  const heaters = useAppSelector(selectHeaters, sameStandings);
   const listed = new Set(
     rows.filter(({ heater }) => heater.status === 'flushed').map(({ heater }) => heater.id),
   );

@@ -2,10 +2,10 @@ import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { displayLabel } from '@/db/heater';
 import { useAppSelector } from '@/db/store/hooks';
-import { selectHeater } from '@/db/store/selectors';
 import { useFocusOnReturn } from '../editor/use-focus-on-return';
 import { HeaterSummary } from '../heater/heater-summary';
 import { useConfirmDelete } from '../heater/use-confirm-delete';
+import { useHeaterOutline } from '../heater/use-heater-outline';
 import { IconButton } from '../ui/button';
 import { useAsk } from '../ui/dialog';
 import { SwipeToDelete } from '../ui/swipe-to-delete';
@@ -21,7 +21,7 @@ export const HeaterRow = memo(function HeaterRow({ id, onOpen }: Props): ReactEl
   const styles = useStyles();
   const ask = useAsk();
   const confirmDelete = useConfirmDelete();
-  const heater = useAppSelector((state) => selectHeater(state, id));
+  const heater = useHeaterOutline(id);
   const selected = useAppSelector(({ editor }) => editor?.id === id && editor.origin === 'rows');
   const opener = useFocusOnReturn(id);
   // In a browser, the end of a mouse swipe also counts as a press.

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { STATUS_NAMES } from '@/db/heater';
 import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
-import { sameButForRow } from '@/db/store/list-equality';
+import { sameButForRow } from '@/db/store/equality';
 import { orderRows } from '@/db/store/row-order';
 import { selectHeaters } from '@/db/store/selectors';
 import { viewChanged } from '@/db/store/view-slice';

@@ -89,6 +89,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'flex-start',
     gap: 2,
     marginLeft: 12,
+    paddingVertical: 6,
     outlineWidth: 0,
   },
   label: { maxWidth: '100%' },

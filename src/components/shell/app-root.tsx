@@ -5,11 +5,10 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogProvider } from '../ui/dialog';
 import { ThemeProvider, useColors } from '../ui/theme';
-import { ToastHost } from '../ui/toast';
 import { FONTS } from '../ui/type';
+import { MessageBars } from './message-bars';
 import { NotebookProvider } from './notebook-provider';
 import { PRESENTATION } from './stacking';
-import { UndoBars } from './undo-bars';
 
 function Screens(): ReactElement {
   const { ground, sheet } = useColors();
@@ -25,10 +24,9 @@ function Screens(): ReactElement {
               contentStyle: { backgroundColor: sheet },
             }}
           />
-          <UndoBars />
+          <MessageBars />
         </DialogProvider>
       </NotebookProvider>
-      <ToastHost />
       <StatusBar style="auto" />
     </GestureHandlerRootView>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Snackbar } from './snackbar';
 
@@ -12,7 +12,13 @@ export function showToast(message: string): void {
   Toast.show({ text1: message });
 }
 
-/** Toasts come over the title, clear of the keyboard and of Undo. */
+/** Takes no room itself: a toast stands just above it. */
 export function ToastHost(): ReactElement {
-  return <Toast config={CONFIG} swipeable={false} topOffset={useSafeAreaInsets().top + 10} />;
+  return (
+    <View style={styles.host}>
+      <Toast config={CONFIG} swipeable={false} position="bottom" bottomOffset={0} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ host: { alignSelf: 'stretch', pointerEvents: 'box-none' } });

@@ -9,6 +9,7 @@ import { undo } from '@/db/store/undoable-actions';
 import { countOf, shorten } from '@/db/text';
 import { moveFocusTo } from '../ui/focus';
 import { Snackbar } from '../ui/snackbar';
+import { ToastHost } from '../ui/toast';
 
 const ABOVE_TAB_BAR = 76;
 
@@ -45,9 +46,10 @@ function UndoBar({ kind }: { kind: UndoKind }): ReactElement | null {
 }
 
 /** Undo has its own place, since the toast library has one slot and the next toast would take it. */
-export function UndoBars(): ReactElement {
+export function MessageBars(): ReactElement {
   return (
     <View style={[styles.bars, { bottom: useSafeAreaInsets().bottom + ABOVE_TAB_BAR }]}>
+      <ToastHost />
       <UndoBar kind="filed" />
       <UndoBar kind="deleted" />
     </View>

@@ -56,7 +56,7 @@ export function buildLexicon(vocabulary: Partial<Record<Tag, string>>): Lexicon 
 }
 
 export function lookUp(words: string[], lexicon: Lexicon): (Entry | undefined)[] {
-  const entries = words.map((word) => lexicon.get(word));
+  const entries = words.map(lexicon.get, lexicon);
   for (let at; (at = entries.indexOf(DEPENDS_ON_CONTEXT)) >= 0;) {
     entries[at] = lexicon.get(meantInContext(words, at) ?? '');
   }

@@ -50,6 +50,7 @@ export function hints(heater: Heater): Hint[] {
   if (heater.status === 'flushed' && readinessOf(heater.checklist) < FULL_READINESS) {
     found.push({ kind: 'flushed-not-ready', field: 'checklist' });
   }
-  const dismissed = heater.dismissedHints ?? [];
+  const dismissed = heater.dismissedHints;
+  if (!dismissed?.length) return found;
   return found.filter((hint) => !dismissed.some(({ key }) => key === hintKey(hint)));
 }

@@ -1,5 +1,5 @@
 import once from 'lodash/once';
-import type { ClarityLevel } from '../../heater';
+import { keysOf, type ClarityLevel } from '../../heater';
 import { buildLexicon, type Tag } from './lexicon';
 import { markScopes } from './scopes';
 import { readTerms, tagGroup } from './terms';
@@ -8,6 +8,7 @@ import { CLARITY_NOTE } from './vocabulary/clarity-note';
 const lexicon = once(() => buildLexicon(CLARITY_NOTE));
 
 const LEVELS = tagGroup('CLEAR', 'CLOUDY', 'GRITTY', 'GRIT');
+const TELLING = tagGroup(...keysOf(CLARITY_NOTE), 'THEN');
 
 /** The tags that the note affirms of this flush. */
 function affirmedTags(note: string): Partial<Record<Tag, true>> {
@@ -28,6 +29,7 @@ function affirmedTags(note: string): Partial<Record<Tag, true>> {
       continue;
     }
     hearsay ||= tag === 'REPORTED';
+    if (!TELLING[tag]) continue;
     if (hearsay || term.mood !== 'fact' || term.negated !== 'no') continue;
     const before = terms[at - 1]?.tag;
     const after = terms[at + 1]?.tag;

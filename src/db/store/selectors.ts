@@ -1,6 +1,8 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { holdsOnlyLabel, keysOf, textError, type Heater, type TextField } from '../heater';
 import { isBlank } from '../text';
 import { labelKeyOf } from './derived';
+import { sameButForRow } from './equality';
 import { positionOf } from './positions';
 import type { RootState } from './store';
 
@@ -12,9 +14,22 @@ export function selectHeater({ editor, notebook }: RootState, id: string): Heate
   return notebook.heaters[positionOf(notebook.heaters, id)];
 }
 
+type LabelSearch = { heater: Heater; heaters: Heater[] };
+
+// Typing in a note does not search the labels again.
+const findDuplicate = lruMemoize(
+  ({ heater, heaters }: LabelSearch) => {
+    const key = labelKeyOf(heater);
+    return heaters.find((other) => other.id !== heater.id && labelKeyOf(other) === key);
+  },
+  (a: LabelSearch, b: LabelSearch) =>
+    a.heater.id === b.heater.id &&
+    a.heater.label === b.heater.label &&
+    sameButForRow(a.heaters, b.heaters, a.heater.id),
+);
+
 export function selectDuplicate(state: RootState, heater: Heater): Heater | undefined {
-  const key = labelKeyOf(heater);
-  return selectHeaters(state).find((other) => other.id !== heater.id && labelKeyOf(other) === key);
+  return findDuplicate({ heater, heaters: selectHeaters(state) });
 }
 
 /** Fields of this heater that hold text which could not be stored. */

@@ -117,7 +117,8 @@ test('the filter holds the list to one field, and filed rows start collapsed', a
     ],
     '/review',
   );
-  await shows(page, 'Area protection not recorded on 2 heaters\n1 filed with gaps, listed last');
+  await shows(page, 'Area protection not recorded on 2 heaters');
+  await shows(page, '1 filed with gaps, listed last');
   await radio(page, 'Filter by field', 'Location (1)').click();
   await expect(page.getByTestId('review-card')).toHaveCount(1);
   await expect(card(page, 'B')).toBeVisible();
@@ -144,4 +145,19 @@ test('Next missing detail puts the caret after the text, and the list follows', 
     await button(page, 'Next missing detail').click();
   }
   await shows(page, 'No more missing details in this list');
+  await expect(text(page, 'All records complete')).toBeInViewport();
+});
+
+test('a hint that comes up in the editor does not push the list about', async ({ page }) => {
+  test.skip(isNarrow(page), 'The list is beside the editor only on a wide screen.');
+  await launch(
+    page,
+    [...'AB'].map((label) => completeHeater({ label, clarityNote: '' })),
+    '/review',
+  );
+  await text(page, 'Flush clarity note').first().click();
+  const below = await card(page, 'B').boundingBox();
+  await field(page, 'Flush clarity note').fill('Milky');
+  await expect(button(page, 'Set to Cloudy')).toBeVisible();
+  expect(await card(page, 'B').boundingBox()).toEqual(below);
 });

@@ -154,3 +154,39 @@ test('a heater added under a filter, far down the list, comes into view', async 
   await closeEditor(page);
   await expect(text(rows(page), 'Attic')).toBeInViewport();
 });
+
+for (const [tab, testId] of [
+  ['Plan', 'queue-row'],
+  ['Review', 'review-card'],
+]) {
+  test(`${tab} has full-width rows, and keeps its place over tabs and rotation`, async ({
+    page,
+  }) => {
+    await launch(
+      page,
+      units().map((unit) => ({ ...unit, checkDateNote: '' })),
+    );
+    await openTab(page, tab);
+    const listed = page.getByTestId(testId);
+    const [row, list] = await listed
+      .first()
+      .evaluate((element) =>
+        [element, element.parentElement].map(({ offsetWidth }) => offsetWidth),
+      );
+    expect(row).toBe(list);
+    await listed.first().hover();
+    await page.mouse.wheel(0, 3000);
+    await expect(text(listed, 'Unit 1')).toBeHidden();
+    const anchor = listed.filter({
+      hasText: (await listed.nth(3).innerText()).match(/Unit \d+/)[0],
+    });
+    await expect(anchor.first()).toBeInViewport();
+    for (const width of [820, 1180, 820]) {
+      await page.setViewportSize({ width, height: 900 });
+      await expect(anchor.first()).toBeInViewport();
+      await openTab(page, 'Settings');
+      await openTab(page, tab);
+      await expect(anchor.first()).toBeInViewport();
+    }
+  });
+}

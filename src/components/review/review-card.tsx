@@ -41,12 +41,12 @@ export const ReviewCard = memo(function ReviewCard({ listed, only, onGoTo }: Pro
   const opener = useFocusOnReturn(id);
   const { score, readiness, gaps } = assessed(heater).assessment;
 
-  // A finding that was listed keeps its place once mended; a new one goes at the end.
+  // A listed finding keeps its place once mended, and a new one waits for the next list.
   const isShown = ({ field }: Finding): boolean => !only || field === only;
   const standing = useFindings(id).filter(isShown);
-  const findings = new Map(
-    [...findingsOf(listed).filter(isShown), ...standing].map((finding) => [finding.id, finding]),
-  );
+  const findings = findingsOf(listed)
+    .filter(isShown)
+    .map((finding) => standing.find((now) => now.id === finding.id) ?? finding);
   const filed = heater.status === 'filed';
   const note = filingNote(heater);
 
@@ -60,7 +60,7 @@ export const ReviewCard = memo(function ReviewCard({ listed, only, onGoTo }: Pro
       <Touchable ref={opener} onPress={() => onGoTo(id, standing[0]?.field)}>
         <HeaterSummary heater={heater} />
       </Touchable>
-      {[...findings.values()].map((finding, index) => (
+      {findings.map((finding, index) => (
         <FindingRow
           // By position, so that a recycled card reuses its rows.
           key={index}

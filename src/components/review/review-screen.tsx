@@ -14,19 +14,14 @@ import { reviewItems, type ReviewItem } from './review-items';
 import { ReviewSummary } from './review-summary';
 import { SectionHeader } from './section-header';
 import { useListedHeaters } from './use-listed-heaters';
+import { useWalk } from './use-walk';
 
-const keyOf = ({ type, id }: { type: string; id: string }): string => `${type}:${id}`;
+const keyOf = ({ type, id }: ReviewItem): string => `${type}:${id}`;
 const typeOf = ({ type }: ReviewItem): string => type;
 
 export function ReviewScreen(): ReactElement {
   const { open } = useEditorRoutes('review');
-  // The list follows "Next missing detail", but never moves a card that was just tapped.
-  const [tappedId, setTappedId] = useState<string>();
-  const openKey = useAppSelector(({ editor }) =>
-    editor?.origin === 'review' && editor.id !== tappedId
-      ? keyOf({ type: 'heater', id: editor.id })
-      : undefined,
-  );
+  const { reachedId, editing, restart } = useWalk();
   const filter = useAppSelector(({ view }) => view.reviewFilter);
   const field = filter === 'all' ? null : filter;
   const [showFiled, setShowFiled] = useState(false);
@@ -34,13 +29,17 @@ export function ReviewScreen(): ReactElement {
   const sections = useMemo(() => reviewSections(listed.map(assessed), field), [field, listed]);
   const items = useMemo(() => reviewItems(sections, showFiled), [sections, showFiled]);
 
+  // The list follows a walk. One that ends on a finished heater leaves it at the top.
+  const stays = editing || sections.incomplete.some(({ heater }) => heater.id === reachedId);
+  const followed = reachedId && (stays ? items.find(({ id }) => id === reachedId) : items[0]);
+
   const goTo = useCallback(
     (id: string, target?: Field) => {
       const ids = items.flatMap((item) => (item.type === 'heater' ? [item.id] : []));
-      setTappedId(id);
+      restart(id);
       open(id, target, { ids, field });
     },
-    [field, items, open],
+    [field, items, open, restart],
   );
   const renderItem = useCallback(
     ({ item }: { item: ReviewItem }) =>
@@ -69,7 +68,13 @@ export function ReviewScreen(): ReactElement {
       }
     >
       <TitleBar title="Review">
-        <RefreshButton listed={listed} onPress={refresh} />
+        <RefreshButton
+          listed={listed}
+          onPress={() => {
+            refresh();
+            restart();
+          }}
+        />
       </TitleBar>
       {items.length === 0 && !field ? (
         <EmptyState
@@ -84,7 +89,7 @@ export function ReviewScreen(): ReactElement {
       ) : (
         <List
           name="review"
-          followed={openKey}
+          followed={followed ? keyOf(followed) : undefined}
           data={items}
           keyOf={keyOf}
           typeOf={typeOf}

@@ -37,10 +37,6 @@ export function ReviewSummary({ listed }: { listed: Heater[] }): ReactElement {
       `${ITEM_SHORT_NAMES[item]} not recorded on ${countOf(live.unticked[item] ?? 0, 'heater')}`,
   );
   const filedWithGaps = shown.total - shown.complete - shown.incomplete;
-  const remarks = [
-    ...unticked,
-    ...(filedWithGaps > 0 ? [`${withCommas(filedWithGaps)} filed with gaps, listed last`] : []),
-  ];
   const allComplete = live.complete === live.total;
 
   return (
@@ -53,6 +49,11 @@ export function ReviewSummary({ listed }: { listed: Heater[] }): ReactElement {
       <View style={styles.track}>
         <View style={[styles.progress, { flex: live.complete / (live.total || 1) }]} />
       </View>
+      {filedWithGaps > 0 && (
+        <Text variant="small" tone="muted">
+          {`${withCommas(filedWithGaps)} filed with gaps, listed last`}
+        </Text>
+      )}
       {fields.length > 0 && (
         <Choice<GapField | 'all'>
           label="Filter by field"
@@ -71,10 +72,13 @@ export function ReviewSummary({ listed }: { listed: Heater[] }): ReactElement {
           onChange={(reviewFilter) => dispatch(viewChanged({ reviewFilter }))}
         />
       )}
-      {remarks.length > 0 && (
-        <Text variant="small" tone="muted">
-          {remarks.join('\n')}
-        </Text>
+      {unticked.length > 0 && (
+        <View>
+          <Text variant="smallStrong">Checklist ticks, which do not hold up filing</Text>
+          <Text variant="small" tone="muted">
+            {unticked.join('\n')}
+          </Text>
+        </View>
       )}
     </View>
   );

@@ -32,7 +32,7 @@ function FileFlushedButton({ rows }: { rows: AssessedHeater[] }): ReactElement |
     .map(({ id }) => id);
   return (
     <Button
-      label={ids.length > 0 ? `File ${withCommas(ids.length)} flushed` : 'None left to file'}
+      label={ids.length > 0 ? `File ${withCommas(ids.length)} flushed` : 'No flushed left'}
       kind="primary"
       disabled={ids.length === 0}
       onPress={() => dispatch(fileHeaters(ids))}

@@ -20,7 +20,12 @@ export const TABS: { route: string; title: string; icon: IconName }[] = [
   { route: 'settings', title: 'Settings', icon: 'settings' },
 ];
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+export interface TabBarProps {
+  state: BottomTabBarProps['state'];
+  navigation: { navigate(route: string): void };
+}
+
+export function TabBar({ state, navigation }: TabBarProps): ReactElement {
   const styles = useStyles();
   const { roomy } = useLayout();
   const { incomplete } = useReviewTally();

@@ -6,7 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useLayout } from '../ui/use-layout';
 import { Page } from './page';
 import { COVERED } from './stacking';
-import { TabBar, TABS } from './tab-bar';
+import { TabBar, TABS, type TabBarProps } from './tab-bar';
 
 /** A hidden tab is not mounted: it would redo its lists on every keystroke, and take the focus. */
 function TabPage({ name, children }: { name: string; children: ReactNode }): ReactElement | null {
@@ -17,21 +17,36 @@ function TabPage({ name, children }: { name: string; children: ReactNode }): Rea
   ) : null;
 }
 
-export function TabsLayout(): ReactElement {
+/** The navigator would turn its bar into a rail by reordering views, which resets their scrolling. */
+function Frame({
+  state,
+  navigation,
+  children,
+}: TabBarProps & { children: ReactNode }): ReactElement {
   const inView = useIsFocused();
-  const { roomy } = useLayout();
+  const flexDirection = useLayout().roomy ? 'row' : 'column-reverse';
   return (
-    <View style={[StyleSheet.absoluteFill, !inView && COVERED]}>
-      <Tabs
-        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-        tabBar={(props) => <TabBar {...props} />}
-        screenLayout={({ route, children }) => <TabPage name={route.name}>{children}</TabPage>}
-        screenOptions={{ headerShown: false, tabBarPosition: roomy ? 'left' : 'bottom' }}
-      >
-        {TABS.map(({ route, title }) => (
-          <Tabs.Screen key={route} name={route} options={{ title }} />
-        ))}
-      </Tabs>
+    <View style={[styles.fill, { flexDirection }, !inView && COVERED]}>
+      <TabBar state={state} navigation={navigation} />
+      <View style={styles.fill}>{children}</View>
     </View>
   );
 }
+
+export function TabsLayout(): ReactElement {
+  return (
+    <Tabs
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      tabBar={() => null}
+      layout={(props) => <Frame {...props} />}
+      screenLayout={({ route, children }) => <TabPage name={route.name}>{children}</TabPage>}
+      screenOptions={{ headerShown: false }}
+    >
+      {TABS.map(({ route, title }) => (
+        <Tabs.Screen key={route} name={route} options={{ title }} />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -13,7 +13,7 @@ interface Props<Item> extends Pick<VirtualListProps<Item>, Content> {
   name: string;
   /** The sort and filter. A new one starts the list at the top. */
   arrangement?: string;
-  /** When this key changes, its row is brought into view. */
+  /** When this key or its place changes, its row is brought into view. */
   followed?: string;
 }
 
@@ -29,14 +29,14 @@ export function List<Item>({
   const first = place?.arrangement === arrangement ? place.first : 0;
 
   const index = followed ? data.findIndex((item) => keyOf(item) === followed) : -1;
-  const listed = index >= 0;
   const follow = useEffectEvent(() => {
     const shown = places.get(name);
-    if (shown && (index < shown.first || index >= shown.last)) list.current?.scrollTo(index);
+    if (index === 0 || (shown && (index < shown.first || index >= shown.last)))
+      list.current?.scrollTo(index);
   });
   useEffect(() => {
-    if (listed) follow();
-  }, [followed, listed]);
+    if (index >= 0) follow();
+  }, [followed, index]);
 
   return (
     <VirtualList

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 
 export interface VirtualListHandle {
+  /** The first row comes with the header above it. */
   scrollTo(index: number): void;
 }
 
@@ -23,8 +24,13 @@ const SCROLL_FREELY = { disabled: true };
 
 export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
+  // An index of 0 would scroll past the header.
+  const [initialIndex] = useState(props.initialIndex || undefined);
   useImperativeHandle(ref, () => ({
-    scrollTo: (index) => void list.current?.scrollToIndex({ index, animated: false }),
+    scrollTo(index) {
+      if (index === 0) list.current?.scrollToTop({ animated: false });
+      else void list.current?.scrollToIndex({ index, animated: false });
+    },
   }));
   return (
     <FlashList
@@ -35,8 +41,7 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
       renderItem={props.renderItem}
       ListHeaderComponent={props.header}
       contentContainerStyle={{ paddingBottom: props.endRoom }}
-      // An index of 0 would scroll past the header.
-      initialScrollIndex={props.initialIndex || undefined}
+      initialScrollIndex={initialIndex}
       onViewableItemsChanged={({ viewableItems }) =>
         props.onVisible(viewableItems[0]?.index ?? 0, viewableItems.at(-1)?.index ?? 0)
       }

@@ -1,10 +1,24 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { useCallback, useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import type { VirtualListProps } from './virtual-list';
 
 const USUAL_ROW_HEIGHT = 100;
 const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto' } as const;
-const ROW = { position: 'absolute', left: 0, right: 0 } as const;
+const ROW = {
+  position: 'absolute',
+  left: 0,
+  right: 0,
+  display: 'grid',
+  gridTemplateColumns: '100%',
+} as const;
 
 /**
  * FlashList reuses rows out of page order, which scrambles Tab and screen readers in a browser.
@@ -19,7 +33,6 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
     getScrollElement: () => scroller.current,
     getItemKey: useCallback((row: number) => (row ? keyOf(data[row - 1]!) : ''), [data, keyOf]),
     estimateSize: () => USUAL_ROW_HEIGHT,
-    initialOffset: initialIndex && (initialIndex + 1) * USUAL_ROW_HEIGHT,
     paddingEnd: props.endRoom,
     overscan: 2,
   });
@@ -27,9 +40,11 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
     const { range } = rows;
     if (range) props.onVisible(Math.max(range.startIndex - 1, 0), range.endIndex - 1);
   });
-  useImperativeHandle(ref, () => ({
-    scrollTo: (index) => rows.scrollToIndex(index + 1, { align: 'start' }),
-  }));
+  const scrollTo = (index: number): void =>
+    rows.scrollToIndex(index && index + 1, { align: 'start' });
+  const onMount = useEffectEvent(() => initialIndex > 0 && scrollTo(initialIndex));
+  useLayoutEffect(() => void onMount(), []);
+  useImperativeHandle(ref, () => ({ scrollTo }));
   return (
     <div ref={scroller} style={SCROLLER}>
       <div style={{ position: 'relative', height: rows.getTotalSize() }}>

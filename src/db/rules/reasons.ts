@@ -4,6 +4,8 @@ import type { AssessedHeater } from './assess';
 import { scoringGapCount } from './gaps';
 import { FULL_READINESS } from './readiness';
 
+const MOSTLY = 0.6;
+
 export interface ScoreTerm {
   name: string;
   points: number;
@@ -47,7 +49,7 @@ export function factsLine({ heater, assessment }: AssessedHeater): string {
   ];
   if (gapCount > 0) {
     facts.push(
-      unrecorded * 2 > score
+      unrecorded > score * MOSTLY
         ? 'score comes mostly from missing details'
         : countOf(gapCount, 'missing detail'),
     );

@@ -59,7 +59,7 @@ export function EditorHeader({ id, ownScreen, onShowReasons }: Props): ReactElem
   const { score, band } = assessed(heater).assessment;
   const close = (): void => leave(() => store.dispatch(editorClosed()));
   return (
-    <View style={styles.header} testID="editor-header">
+    <View style={styles.header}>
       <View style={[styles.line, !ownScreen && styles.inset]}>
         {ownScreen && <IconButton label="Back" icon="back" onPress={close} />}
         <ScoreBadge score={score} />

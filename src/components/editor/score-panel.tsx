@@ -19,7 +19,7 @@ export function ScorePanel({ id }: { id: string }): ReactElement | null {
   const row = assessed(heater);
   const { score, nextAction } = row.assessment;
   return (
-    <View style={styles.panel} testID="score-panel">
+    <View style={styles.panel}>
       <View style={styles.section}>
         <Text variant="stamp" tone="muted" level={2}>
           Next action

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { EditorOrigin } from '@/db/store/editor-slice';
 import { useAppSelector } from '@/db/store/hooks';
+import { selectOpenId } from '@/db/store/selectors';
 import { themedStyles } from '../ui/theme';
 import { useLayout } from '../ui/use-layout';
 import { Editor } from './editor';
@@ -20,9 +21,7 @@ export function SplitView({ origin, placeholder, children }: Props): ReactElemen
   const { split } = useLayout();
   // While the editor's own screen still covers this one, a field here could not take the focus.
   const inView = useIsFocused();
-  const openId = useAppSelector(({ editor }) =>
-    inView && editor?.origin === origin ? editor.id : null,
-  );
+  const openId = useAppSelector((state) => inView && selectOpenId(state, origin));
   return (
     <View style={styles.split}>
       <View style={split ? styles.list : styles.fill}>{children}</View>

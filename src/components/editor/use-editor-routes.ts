@@ -5,6 +5,7 @@ import { MAX_HEATERS } from '@/db/notebook';
 import { addHeater } from '@/db/store/editor-actions';
 import { editorOpened, type EditorOrigin, type Tour } from '@/db/store/editor-slice';
 import { useAppStore } from '@/db/store/hooks';
+import { selectOpenId } from '@/db/store/selectors';
 import { withCommas } from '@/db/text';
 import { showToast } from '../ui/toast';
 import { useLayout } from '../ui/use-layout';
@@ -36,8 +37,8 @@ export function useEditorRoutes(origin: EditorOrigin): EditorRoutes {
   const beside = isBesideList(origin, useLayout().split);
 
   const show = useCallback(() => {
-    const { editor } = store.getState();
-    if (!beside && editor?.origin === origin) pushEditorScreen(editor.id);
+    const id = selectOpenId(store.getState(), origin);
+    if (!beside && id) pushEditorScreen(id);
   }, [beside, origin, store]);
 
   const showIfInFront = useEffectEvent(() => focused && show());

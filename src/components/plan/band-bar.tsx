@@ -16,7 +16,7 @@ export function BandBar({ counts }: { counts: Record<Band, number> }): ReactElem
     <View style={styles.summary}>
       <View style={styles.legend}>
         {BANDS.map((band) => (
-          <View key={band} accessible style={styles.count} testID="band-count">
+          <View key={band} accessible style={styles.count}>
             <Text variant="score" tone={BAND_TONES[band]}>
               {withCommas(counts[band])}
             </Text>

@@ -6,7 +6,7 @@ import { filingRefusal, nameGaps, type GapField } from '@/db/rules/gaps';
 import { explainReadiness, FULL_READINESS } from '@/db/rules/readiness';
 import { assessed, findingsOf } from '@/db/store/derived';
 import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
-import { selectHeater } from '@/db/store/selectors';
+import { selectHeater, selectOpenId } from '@/db/store/selectors';
 import { fileHeaters } from '@/db/store/undoable-actions';
 import { useFocusOnReturn } from '../editor/use-focus-on-return';
 import { FindingRow } from '../heater/finding-row';
@@ -37,7 +37,7 @@ export const ReviewCard = memo(function ReviewCard({ listed, only, onGoTo }: Pro
   const { id } = listed;
   const heater = useHeaterOutline(id) ?? listed;
   const changed = useAppSelector((state) => selectHeater(state, id) !== listed);
-  const selected = useAppSelector(({ editor }) => editor?.id === id && editor.origin === 'review');
+  const selected = useAppSelector((state) => selectOpenId(state, 'review') === id);
   const opener = useFocusOnReturn(id);
   const { score, readiness, gaps } = assessed(heater).assessment;
 

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { Heater } from '@/db/heater';
 import { useAppSelector, useAppStore } from '@/db/store/hooks';
-import { selectHeaters } from '@/db/store/selectors';
+import { selectHeaters, selectOpenId } from '@/db/store/selectors';
 
 /**
  * The heaters as they were when the list was last drawn up, so that mending or filing one never
@@ -13,7 +13,7 @@ export function useListedHeaters(filter: string): { listed: Heater[]; refresh: (
   const store = useAppStore();
   const inView = useIsFocused();
   const count = useAppSelector((state) => selectHeaters(state).length);
-  const editing = useAppSelector(({ editor }) => editor?.origin === 'review');
+  const editing = useAppSelector((state) => selectOpenId(state, 'review') !== undefined);
   const away = editing || !inView;
   const current = (): Heater[] => selectHeaters(store.getState());
 

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useAppSelector } from '@/db/store/hooks';
+import { selectOpenId } from '@/db/store/selectors';
 
 interface Walk {
   /** The heater that "Next missing detail" last led to, until the next `restart`. */
@@ -10,9 +11,7 @@ interface Walk {
 }
 
 export function useWalk(): Walk {
-  const openId = useAppSelector(({ editor }) =>
-    editor?.origin === 'review' ? editor.id : undefined,
-  );
+  const openId = useAppSelector((state) => selectOpenId(state, 'review'));
   const [walk, setWalk] = useState({ lastId: openId, walked: false });
   if (openId && openId !== walk.lastId) setWalk({ lastId: openId, walked: true });
   const restart = useCallback(

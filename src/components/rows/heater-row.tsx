@@ -2,6 +2,7 @@ import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { displayLabel } from '@/db/heater';
 import { useAppSelector } from '@/db/store/hooks';
+import { selectOpenId } from '@/db/store/selectors';
 import { useFocusOnReturn } from '../editor/use-focus-on-return';
 import { HeaterSummary } from '../heater/heater-summary';
 import { useConfirmDelete } from '../heater/use-confirm-delete';
@@ -22,7 +23,7 @@ export const HeaterRow = memo(function HeaterRow({ id, onOpen }: Props): ReactEl
   const ask = useAsk();
   const confirmDelete = useConfirmDelete();
   const heater = useHeaterOutline(id);
-  const selected = useAppSelector(({ editor }) => editor?.id === id && editor.origin === 'rows');
+  const selected = useAppSelector((state) => selectOpenId(state, 'rows') === id);
   const opener = useFocusOnReturn(id);
   // In a browser, the end of a mouse swipe also counts as a press.
   const swiping = useRef(false);

@@ -3,7 +3,7 @@ import { STATUS_NAMES } from '@/db/heater';
 import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
 import { sameButForRow } from '@/db/store/equality';
 import { orderRows } from '@/db/store/row-order';
-import { selectHeaters } from '@/db/store/selectors';
+import { selectHeaters, selectOpenId } from '@/db/store/selectors';
 import { viewChanged } from '@/db/store/view-slice';
 import { SplitView } from '../editor/split-view';
 import { useEditorRoutes } from '../editor/use-editor-routes';
@@ -21,9 +21,7 @@ export function RowsScreen(): ReactElement {
   const { open, add } = useEditorRoutes('rows');
   const sort = useAppSelector(({ view }) => view.sort);
   const status = useAppSelector(({ view }) => view.statusFilter);
-  const openId = useAppSelector(({ editor }) =>
-    editor?.origin === 'rows' ? editor.id : undefined,
-  );
+  const openId = useAppSelector((state) => selectOpenId(state, 'rows'));
   const newId = useAppSelector(({ editor }) => (editor?.isNew ? editor.id : undefined));
   const asOpened = useAppSelector(({ editor }) => editor?.asOpened);
   // Edits to the open row cannot move it, so they are passed over.

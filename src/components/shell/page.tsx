@@ -49,7 +49,7 @@ export function Page({ edges, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     // Android is edge to edge, so it needs the padding as much as iOS does.
-    <KeyboardAvoidingView behavior="padding" style={styles.frame} testID="page">
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <SafeAreaView edges={edges} style={styles.frame}>
         <StorageNotices />
         <View role="main" style={styles.sheet}>

@@ -67,10 +67,10 @@ export const typeText =
     );
     const error = textError(field, text, heater.status);
     if (error?.cause === 'too-long') return;
+    let value = storedText(field, text);
     // A required field that is emptied goes back to what it held, not to the last letter left.
     // A first label that is being retyped stays too, if other details would go with it.
-    const kept = isBlank(before) && !holdsOnlyLabel(heater) ? longest : before;
-    const value = error ? kept : storedText(field, text);
+    if (error) value = isBlank(before) && !holdsOnlyLabel(heater) ? longest : before;
     dispatch(putHeater(withChange(heater, { [field]: value }, now().toISOString())));
   };
 

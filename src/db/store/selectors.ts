@@ -2,6 +2,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import { holdsOnlyLabel, keysOf, textError, type Heater, type TextField } from '../heater';
 import { isBlank } from '../text';
 import { labelKeyOf } from './derived';
+import type { EditorOrigin } from './editor-slice';
 import { sameButForRow } from './equality';
 import { positionOf } from './positions';
 import type { RootState } from './store';
@@ -13,6 +14,10 @@ export function selectHeater({ editor, notebook }: RootState, id: string): Heate
   if (editor?.unstored?.id === id) return editor.unstored;
   return notebook.heaters[positionOf(notebook.heaters, id)];
 }
+
+/** The heater whose editor was opened from this tab. */
+export const selectOpenId = ({ editor }: RootState, origin: EditorOrigin): string | undefined =>
+  editor?.origin === origin ? editor.id : undefined;
 
 type LabelSearch = { heater: Heater; heaters: Heater[] };
 

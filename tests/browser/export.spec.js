@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { version } from '../../package.json';
 import {
   button,
   download,
@@ -39,6 +40,11 @@ test('the title and the last format are remembered', async ({ page }) => {
   await radio(page, 'Format', 'CSV').click();
   await page.reload();
   expect((await download(page)).name).toMatch(/^ete-b-2027-b-[\d-]+\.csv$/);
+});
+
+test('Settings gives the version of this build', async ({ page }) => {
+  await launch(page, [], '/settings');
+  await shows(page, `Flush Planner, version ${version}`);
 });
 
 test('a scope with only Filed heaters says so', async ({ page }) => {

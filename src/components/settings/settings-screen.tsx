@@ -5,6 +5,8 @@ import { DEFAULT_PACKET_TITLE, NO_ADVICE, PACKET_TITLE_LIMIT } from '@/db/notebo
 import { useAppDispatch, useAppSelector } from '@/db/store/hooks';
 import { settingsChanged } from '@/db/store/notebook-reducer';
 import { viewChanged } from '@/db/store/view-slice';
+// Not from Constants, whose copy Metro's cache keeps from an earlier version.
+import { version } from '../../../package.json';
 import { Field } from '../ui/field';
 import { FormScroll } from '../ui/form-scroll';
 import { Text } from '../ui/text';
@@ -45,7 +47,7 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section title="About">
           <Text>{NO_ADVICE}</Text>
-          <Text tone="muted">{`${Constants.expoConfig?.name}, version ${Constants.expoConfig?.version}`}</Text>
+          <Text tone="muted">{`${Constants.expoConfig?.name}, version ${version}`}</Text>
         </Section>
       </FormScroll>
     </>
